@@ -1,0 +1,11 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod ships `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+  env: {
+    production: { plugins: ['transform-remove-console'] },
+  },
+};

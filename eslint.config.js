@@ -1,0 +1,44 @@
+const reactNative = require('@react-native/eslint-config/flat');
+
+const TOOLING = ['dev', 'test', 'bench', 'scripts'];
+const INTERFACE = ['screens', 'components', 'navigation'];
+
+/** Imports run one way; each layer lists the folders it may not reach. */
+const layer = (files, forbidden) => ({
+  files,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^(\\.\\.?/)+(${[...TOOLING, ...forbidden].join('|')})/`,
+            message: 'See "Layers" in docs/architecture.md.',
+          },
+        ],
+      },
+    ],
+  },
+});
+
+module.exports = [
+  { ignores: ['android', 'ios', 'build', '.dev'] },
+  ...reactNative,
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      'no-empty': 'error',
+    },
+  },
+  layer(['index.js', 'App.tsx', 'src/**'], ['server']),
+  layer(['src/components/**'], ['server', 'screens']),
+  layer(['src/hooks/**'], ['server', 'screens', 'components']),
+  layer(['src/store/**'], ['server', ...INTERFACE, 'hooks']),
+  layer(
+    ['src/{services,db,utils}/**'],
+    ['server', ...INTERFACE, 'hooks', 'store'],
+  ),
+  layer(['server/**'], ['src']),
+  layer(['contract/**'], ['src', 'server']),
+];
