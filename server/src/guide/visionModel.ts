@@ -9,6 +9,9 @@ export const COORDINATE_CONVENTIONS = [
 
 export type CoordinateConvention = (typeof COORDINATE_CONVENTIONS)[number];
 
+/** Small enough that the strictest common providers do not shrink it further. */
+export const DEFAULT_PIXEL_BUDGET = 1_150_000;
+
 /** Upright, and within the model's pixel budget. */
 export interface FittedImage {
   jpeg: Buffer;
@@ -18,6 +21,8 @@ export interface FittedImage {
 
 export interface VisionModel {
   coordinates: CoordinateConvention;
+  /** The most pixels that it reads without shrinking the picture. */
+  pixelBudget?: number;
   /** The model's reply as it wrote it; the relay parses and checks it. */
   read(
     image: FittedImage,

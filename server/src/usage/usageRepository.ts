@@ -1,0 +1,79 @@
+import { sql } from 'kysely';
+import { LIMITS } from '../../../contract/limits';
+import { japanDay } from '../../../contract/usage';
+import type { Db } from '../db/database';
+
+export interface DayUsage {
+  /** Answers given. */
+  count: number;
+  /** Asks that reached the model, answered or not. */
+  attempts: number;
+}
+
+const KEPT_FOR_MS = 7 * 86_400_000;
+
+const todaysKey = (installHash: string) => ({
+  install_hash: installHash,
+  day_jst: japanDay(Date.now()),
+});
+
+export async function readTodaysUsage(
+  db: Db,
+  installHash: string,
+): Promise<DayUsage> {
+  const row = await db
+    .selectFrom('usage')
+    .select(['count', 'attempts'])
+    .where(eb => eb.and(todaysKey(installHash)))
+    .executeTakeFirst();
+  return row ?? { count: 0, attempts: 0 };
+}
+
+/**
+ * False, with nothing added, when today's answers are used up. It is a single
+ * statement, so the limit is exact over any number of processes.
+ */
+export async function addTodaysUsage(
+  db: Db,
+  installHash: string,
+  added: DayUsage,
+): Promise<boolean> {
+  const row = await db
+    .insertInto('usage')
+    .values({ ...todaysKey(installHash), ...added })
+    .onConflict(conflict =>
+      conflict
+        .columns(['day_jst', 'install_hash'])
+        .doUpdateSet({
+          count: sql`least(usage.count + excluded.count, ${LIMITS.asksPerDay})`,
+          attempts: sql`usage.attempts + excluded.attempts`,
+        })
+        .where('usage.count', '<', LIMITS.asksPerDay),
+    )
+    .returning('count')
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** Call it in the transaction that moves the customer link. */
+export async function moveTodaysUsage(
+  transaction: Db,
+  fromInstallHash: string,
+  toInstallHash: string,
+) {
+  const moved = await transaction
+    .deleteFrom('usage')
+    .where(eb => eb.and(todaysKey(fromInstallHash)))
+    .returning(['count', 'attempts'])
+    .executeTakeFirst();
+  if (moved) {
+    await addTodaysUsage(transaction, toInstallHash, moved);
+  }
+}
+
+export async function purgeOldUsage(db: Db) {
+  await db
+    .deleteFrom('usage')
+    .where('day_jst', '<', japanDay(Date.now() - KEPT_FOR_MS))
+    .execute();
+}
