@@ -1,0 +1,50 @@
+import { clamp, type Point, type Rect, type Size } from './geometry';
+
+/** Tablet screens hold smaller words than phones, so they are drawn larger. */
+const TABLET_ASPECT_RATIO = 1.7;
+const TABLET_LONG_SIDE = 760;
+
+/** The whole picture, as large as fits, in the middle of the view. */
+export function frameWhole(image: Size, view: Size): Rect {
+  const scale = Math.min(view.width / image.width, view.height / image.height);
+  const width = image.width * scale;
+  const height = image.height * scale;
+  return {
+    x: (view.width - width) / 2,
+    y: (view.height - height) / 2,
+    width,
+    height,
+  };
+}
+
+/** The picture filling the view, large enough to read, panned to `focus` (0–1). */
+export function frameCloseUp(image: Size, view: Size, focus: Point): Rect {
+  const longSide = Math.max(image.width, image.height);
+  const isTablet =
+    longSide / Math.min(image.width, image.height) < TABLET_ASPECT_RATIO;
+  const scale = Math.max(
+    view.width / image.width,
+    view.height / image.height,
+    isTablet ? TABLET_LONG_SIDE / longSide : 0,
+  );
+  const width = image.width * scale;
+  const height = image.height * scale;
+  return {
+    x: clamp(view.width / 2 - focus.x * width, view.width - width, 0),
+    y: clamp(view.height / 2 - focus.y * height, view.height - height, 0),
+    width,
+    height,
+  };
+}
+
+/** The part of the view that the picture covers. */
+export function visiblePart(picture: Rect, view: Size): Rect {
+  const x = Math.max(picture.x, 0);
+  const y = Math.max(picture.y, 0);
+  return {
+    x,
+    y,
+    width: Math.min(picture.x + picture.width, view.width) - x,
+    height: Math.min(picture.y + picture.height, view.height) - y,
+  };
+}
