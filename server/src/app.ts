@@ -1,4 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
 import fastify, { type FastifyInstance } from 'fastify';
 import {
   serializerCompiler,
@@ -8,6 +9,7 @@ import type { BillingProvider } from './billing/billingProvider';
 import { billingRoutes } from './billing/billingRoutes';
 import { createEntitlements } from './billing/entitlements';
 import type { Db } from './db/database';
+import { guideRoutes } from './guide/guideRoutes';
 import type { VisionModel } from './guide/visionModel';
 import { identifyInstall } from './http/auth';
 import { burstLimit } from './http/burstLimit';
@@ -15,6 +17,7 @@ import { refuseUnknownRoute, sendError } from './http/errorHandler';
 import { healthRoute } from './http/healthRoute';
 import { lingerForUpload } from './http/lingerForUpload';
 import { privateLogger, type LogOptions } from './http/logging';
+import { OPEN_API } from './http/openApi';
 import {
   DEFAULT_LIMITS,
   INSTALLS_PER_ADDRESS,
@@ -35,7 +38,7 @@ export interface AppOptions {
 
 /** Not yet listening. The caller still owns `db`, and closes it after the app. */
 export function buildApp(options: AppOptions): FastifyInstance {
-  const { db, billing, trustProxy, log } = options;
+  const { db, model, billing, trustProxy, log } = options;
   const limits = { ...DEFAULT_LIMITS, ...options.limits };
   const entitlements = createEntitlements(db, billing);
 
@@ -52,12 +55,14 @@ export function buildApp(options: AppOptions): FastifyInstance {
   app.decorateRequest('installHash', '');
   app.addHook('onSend', lingerForUpload);
 
+  app.register(swagger, OPEN_API);
   app.register(rateLimit, { global: false });
   app.register(healthRoute, { db });
   app.register(async api => {
     const perAddress = limits.asksPerMinute * INSTALLS_PER_ADDRESS;
     api.addHook('onRequest', burstLimit(api, perAddress));
     api.addHook('onRequest', identifyInstall);
+    api.register(guideRoutes, { db, model, entitlements, limits });
     api.register(usageRoutes, { db });
     api.register(billingRoutes, { db, provider: billing, entitlements });
   });

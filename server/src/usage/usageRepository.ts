@@ -6,7 +6,7 @@ import type { Db } from '../db/database';
 export interface DayUsage {
   /** Answers given. */
   count: number;
-  /** Asks that reached the model, answered or not. */
+  /** Pictures taken in, answered or not. */
   attempts: number;
 }
 

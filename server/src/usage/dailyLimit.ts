@@ -1,0 +1,35 @@
+import { LIMITS } from '../../../contract/limits';
+import { ApiError } from '../apiError';
+import type { Db } from '../db/database';
+import { addTodaysUsage, type DayUsage } from './usageRepository';
+
+/** A failed ask is free for the user, but the model is paid all the same. */
+const ATTEMPTS_PER_DAY = 300;
+
+const answersUsedUp = () =>
+  new ApiError(
+    'daily_limit',
+    `You've used today's ${LIMITS.asksPerDay} questions. Try again tomorrow.`,
+  );
+
+export function checkDailyLimit({ count, attempts }: DayUsage) {
+  if (count >= LIMITS.asksPerDay) {
+    throw answersUsedUp();
+  }
+  if (attempts >= ATTEMPTS_PER_DAY) {
+    throw new ApiError(
+      'daily_limit',
+      `You've tried ${ATTEMPTS_PER_DAY} times today. Try again tomorrow.`,
+    );
+  }
+}
+
+/** Rejects if parallel asks took today's last answers meanwhile. */
+export async function countAnswer(db: Db, installHash: string) {
+  if (!(await addTodaysUsage(db, installHash, { count: 1, attempts: 1 }))) {
+    throw answersUsedUp();
+  }
+}
+
+export const countFailedAttempt = (db: Db, installHash: string) =>
+  addTodaysUsage(db, installHash, { count: 0, attempts: 1 });
