@@ -1,3 +1,9 @@
+const path = require('node:path');
+
+const ENTRY_FILES = ['index.js', 'dev/phone/index.tsx'].map(file =>
+  path.join(__dirname, file),
+);
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
@@ -8,4 +14,11 @@ module.exports = {
   env: {
     production: { plugins: ['transform-remove-console'] },
   },
+  overrides: [
+    {
+      // Only an entry file may read the build's environment.
+      test: file => ENTRY_FILES.includes(file),
+      plugins: ['transform-inline-environment-variables'],
+    },
+  ],
 };
