@@ -27,7 +27,7 @@
   fieldset {
     display: grid;
     grid-template-columns: repeat(2, minmax(0, 1fr));
-    gap: 10px 16px;
+    gap: 10px 24px;
     min-width: 0;
     margin: 16px 0 0;
     padding: 8px 0 0;

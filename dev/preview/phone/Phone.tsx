@@ -2,7 +2,10 @@ import BatteryFull from 'lucide-react-native/icons/battery-full';
 import Plane from 'lucide-react-native/icons/plane';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useMemo, type CSSProperties, type ReactNode } from 'react';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { OpenSheet } from '../sheets/OpenSheet';
 import { useControls } from '../state/controls';
 import { useSession } from '../state/session';
@@ -27,7 +30,10 @@ export function Phone({ statusBarTools }: { statusBarTools: ReactNode }) {
     <main className={`phone ${phone}`} style={insetVariables}>
       <div className="screen">
         <div id="app" lang={language} inert={sheet !== null}>
-          <SafeAreaInsetsContext value={insets}>{app}</SafeAreaInsetsContext>
+          {/* The provider measures the screen, but a browser has no notch. */}
+          <SafeAreaProvider>
+            <SafeAreaInsetsContext value={insets}>{app}</SafeAreaInsetsContext>
+          </SafeAreaProvider>
         </div>
         {sheet && <OpenSheet sheet={sheet} />}
         <div className="status-bar">

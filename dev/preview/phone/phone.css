@@ -110,6 +110,18 @@
     border-radius: var(--corner);
   }
 
+  /* Hides the fringe that layers under the app leave at the round corners. */
+  .phone::before {
+    content: '';
+    position: absolute;
+    inset: var(--bezel) 12px;
+    z-index: 1;
+    border-radius: var(--corner);
+    outline: 3px solid #111015;
+    outline-offset: -1px;
+    pointer-events: none;
+  }
+
   .iphone .status-bar {
     padding: 0 32px 0 44px;
   }
