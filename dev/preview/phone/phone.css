@@ -9,7 +9,7 @@
 }
 
 .phone.iphoneHomeButton {
-  --bezel: 72px;
+  --bezel: 64px;
   --corner: 2px;
   --screen-height: 694px;
 }
@@ -154,9 +154,9 @@
   }
 
   .iphoneHomeButton::after {
-    bottom: 12px;
-    width: 46px;
-    height: 46px;
+    bottom: 9px;
+    width: 42px;
+    height: 42px;
     border: 2px solid #4b4856;
     border-radius: 50%;
   }
