@@ -24,3 +24,7 @@ export function toApiError(error: unknown): ApiError {
     ? new ApiError(body.data.error.code, body.data.error.caution)
     : new ApiError('unavailable');
 }
+
+/** The server will not serve this install, as opposed to being unable to. */
+export const isRefusal = (kind: string) =>
+  kind === 'plan_required' || kind === 'unknown_install';

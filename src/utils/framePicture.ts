@@ -1,14 +1,22 @@
 import { clamp, type Point, type Rect, type Size } from './geometry';
 
+export interface ImageSize {
+  imageWidth: number;
+  imageHeight: number;
+}
+
 /** Tablet screens hold smaller words than phones, so they are drawn larger. */
 const TABLET_ASPECT_RATIO = 1.7;
 const TABLET_LONG_SIDE = 760;
 
 /** The whole picture, as large as fits, in the middle of the view. */
-export function frameWhole(image: Size, view: Size): Rect {
-  const scale = Math.min(view.width / image.width, view.height / image.height);
-  const width = image.width * scale;
-  const height = image.height * scale;
+export function frameWhole(image: ImageSize, view: Size): Rect {
+  const scale = Math.min(
+    view.width / image.imageWidth,
+    view.height / image.imageHeight,
+  );
+  const width = image.imageWidth * scale;
+  const height = image.imageHeight * scale;
   return {
     x: (view.width - width) / 2,
     y: (view.height - height) / 2,
@@ -18,17 +26,18 @@ export function frameWhole(image: Size, view: Size): Rect {
 }
 
 /** The picture filling the view, large enough to read, panned to `focus` (0–1). */
-export function frameCloseUp(image: Size, view: Size, focus: Point): Rect {
-  const longSide = Math.max(image.width, image.height);
+export function frameCloseUp(image: ImageSize, view: Size, focus: Point): Rect {
+  const longSide = Math.max(image.imageWidth, image.imageHeight);
   const isTablet =
-    longSide / Math.min(image.width, image.height) < TABLET_ASPECT_RATIO;
+    longSide / Math.min(image.imageWidth, image.imageHeight) <
+    TABLET_ASPECT_RATIO;
   const scale = Math.max(
-    view.width / image.width,
-    view.height / image.height,
+    view.width / image.imageWidth,
+    view.height / image.imageHeight,
     isTablet ? TABLET_LONG_SIDE / longSide : 0,
   );
-  const width = image.width * scale;
-  const height = image.height * scale;
+  const width = image.imageWidth * scale;
+  const height = image.imageHeight * scale;
   return {
     x: clamp(view.width / 2 - focus.x * width, view.width - width, 0),
     y: clamp(view.height / 2 - focus.y * height, view.height - height, 0),

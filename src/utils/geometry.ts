@@ -24,3 +24,19 @@ export const moved = (from: Point, direction: Point, by: number): Point => ({
   x: from.x + direction.x * by,
   y: from.y + direction.y * by,
 });
+
+/** The style that lays a round view over a circle. */
+export const boxAround = ({ x, y, radius }: Circle) => ({
+  left: x - radius,
+  top: y - radius,
+  width: radius * 2,
+  height: radius * 2,
+  borderRadius: radius,
+});
+
+/** Moves a circle the least that brings all of it inside `area`. */
+export const keptInside = ({ x, y, radius }: Circle, area: Rect): Circle => ({
+  x: clamp(x, area.x + radius, area.x + area.width - radius),
+  y: clamp(y, area.y + radius, area.y + area.height - radius),
+  radius,
+});

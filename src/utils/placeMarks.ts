@@ -3,6 +3,7 @@ import { visiblePart } from './framePicture';
 import {
   clamp,
   distance,
+  keptInside,
   moved,
   type Circle,
   type Point,
@@ -18,6 +19,8 @@ export interface Mark {
   /** Holds the number. Its radius is the unit that the whole mark is drawn in. */
   badge: Circle;
   arrow: { tail: Point; tip: Point; direction: Point };
+  /** Holds the sign for holding, typing or swiping. */
+  cue: Circle;
 }
 
 const SIDES: Record<Step['arrowFrom'], Point> = {
@@ -32,19 +35,14 @@ const MIN_CIRCLE = 1.6;
 const ARROW_TIP = 0.45;
 const ARROW_TAIL = 2.6;
 const BADGE_CENTRE = 3.6;
-const BADGE_WITH_OUTLINE = 1.15;
-const REACH = BADGE_CENTRE + BADGE_WITH_OUTLINE;
+const REACH = BADGE_CENTRE + 1;
+const CUE_CENTRE = 0.3;
 
 const ROUNDING = 1e-6;
 
 function pointerFrom(side: Point, circle: Circle, unit: number, area: Rect) {
-  const margin = unit * BADGE_WITH_OUTLINE;
   const wanted = moved(circle, side, circle.radius + unit * BADGE_CENTRE);
-  const badge = {
-    x: clamp(wanted.x, area.x + margin, area.x + area.width - margin),
-    y: clamp(wanted.y, area.y + margin, area.y + area.height - margin),
-    radius: unit,
-  };
+  const badge = keptInside({ ...wanted, radius: unit }, area);
   // Sliding along an edge is fine; being pushed back onto the circle is not.
   const pushedBack =
     (wanted.x - badge.x) * side.x + (wanted.y - badge.y) * side.y;
@@ -55,6 +53,16 @@ function pointerFrom(side: Point, circle: Circle, unit: number, area: Rect) {
     tip: moved(badge, direction, unit * (BADGE_CENTRE - ARROW_TIP)),
   };
   return { badge, arrow, fits: pushedBack < ROUNDING };
+}
+
+/** On the circle's rim, at a corner where there is room and no arrow. */
+function cueOn(circle: Circle, unit: number, area: Rect) {
+  const inwards = {
+    x: circle.x <= area.x + area.width / 2 ? Math.SQRT1_2 : -Math.SQRT1_2,
+    y: circle.y < area.y + area.height / 3 ? Math.SQRT1_2 : -Math.SQRT1_2,
+  };
+  const centre = moved(circle, inwards, circle.radius + unit * CUE_CENTRE);
+  return keptInside({ ...centre, radius: unit }, area);
 }
 
 type Pointer = ReturnType<typeof pointerFrom>;
@@ -86,7 +94,7 @@ export function placeMarks(
   const unit = Math.min(
     badgeRadius,
     room / (MIN_CIRCLE + REACH),
-    Math.min(area.width, area.height) / (2 * BADGE_WITH_OUTLINE),
+    Math.min(area.width, area.height) / 2,
   );
 
   const targets = steps.map(step => ({
@@ -110,6 +118,6 @@ export function placeMarks(
         crowding(next, taken) < crowding(best, taken) ? next : best,
       );
     taken.push(badge);
-    return { step, circle, badge, arrow };
+    return { step, circle, badge, arrow, cue: cueOn(circle, unit, area) };
   });
 }
