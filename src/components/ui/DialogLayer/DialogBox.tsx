@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, ScrollView, View } from 'react-native';
+import { usePhone } from '../../../hooks/usePhone';
+import { useActions } from '../../../hooks/useRuntime';
+import { useSafeAreaPadding } from '../../../hooks/useSafeAreaPadding';
+import type { Dialog } from '../../../store/dialogStore';
+import layout from '../../../styles/layout';
+import { AppText } from '../AppText/AppText';
+import { Button } from '../Button/Button';
+import { Card } from '../Card/Card';
+import { FadeIn } from '../FadeIn/FadeIn';
+import styles from './DialogBox.style';
+
+export function DialogBox({ dialog }: { dialog: Dialog }) {
+  const { t } = useTranslation();
+  const { screenReader } = usePhone().device;
+  const { close } = useActions('dialogs');
+  const { title, body, decline, confirm } =
+    dialog.kind === 'question'
+      ? t(`questions.${dialog.name}`, { returnObjects: true })
+      : {
+          ...t(`messages.${dialog.name}`, { returnObjects: true }),
+          decline: t('common.ok'),
+          confirm: null,
+        };
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    screenReader.announce(title);
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      close(false);
+      return true;
+    });
+    return () => back.remove();
+  }, [close, screenReader, title]);
+
+  return (
+    <View
+      role="alertdialog"
+      aria-modal
+      aria-label={title}
+      style={[styles.cover, useSafeAreaPadding()]}
+    >
+      <FadeIn style={styles.frame}>
+        <Card style={styles.card}>
+          <ScrollView persistentScrollbar contentContainerStyle={layout.stack}>
+            <AppText role="heading" preset="step">
+              {title}
+            </AppText>
+            <AppText>{body}</AppText>
+          </ScrollView>
+          {/* The choice that loses nothing is the obvious one. */}
+          <Button kind="main" label={decline} onPress={() => close(false)} />
+          {confirm ? (
+            <Button label={confirm} onPress={() => close(true)} />
+          ) : null}
+        </Card>
+      </FadeIn>
+    </View>
+  );
+}
