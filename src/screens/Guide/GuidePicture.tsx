@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Step } from '../../../contract/guide';
+import { PictureMissingIcon, ZoomIcon } from '../../assets/icons';
+import { Button } from '../../components/ui/Button/Button';
+import { Marks } from '../../components/ui/Marks/Marks';
+import { Note } from '../../components/ui/Note/Note';
+import { Screenshot } from '../../components/ui/Screenshot/Screenshot';
+import { Tappable } from '../../components/ui/Tappable/Tappable';
+import type { Guide } from '../../db/records';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { usePhone } from '../../hooks/usePhone';
+import { useRoom } from '../../hooks/useRoom';
+import { frameCloseUp, frameWhole } from '../../utils/framePicture';
+import { placeMarks } from '../../utils/placeMarks';
+import styles from './Guide.style';
+import { Locator } from './Locator';
+
+const BADGE_RADIUS = 19;
+
+export function GuidePicture({ guide, step }: { guide: Guide; step?: Step }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isNarrow } = useRoom();
+  const uri = usePhone().device.files.uriOf(guide.imageUri);
+  const [view, onLayout] = useMeasuredSize();
+  const [missing, setMissing] = useState(false);
+  const showMissing = useCallback(() => setMissing(true), []);
+
+  if (missing) {
+    return <Note icon={PictureMissingIcon} text={t('common.pictureMissing')} />;
+  }
+
+  const zoom = () => navigation.navigate('Zoom');
+  const steps = step ? [step] : [];
+  const picture =
+    view && (step ? frameCloseUp(guide, view, step) : frameWhole(guide, view));
+
+  return (
+    <View style={isNarrow ? styles.pictureColumn : styles.pictureRow}>
+      <Tappable
+        label={
+          step
+            ? t('guide.pictureWithCircle', { step: step.index })
+            : t('guide.picture')
+        }
+        onPress={zoom}
+        style={styles.closeUp}
+      >
+        <View
+          testID="close-up"
+          onLayout={onLayout}
+          style={StyleSheet.absoluteFill}
+        >
+          {picture && (
+            <>
+              <Screenshot uri={uri} {...picture} onError={showMissing} />
+              <Marks
+                dimmed
+                view={view}
+                marks={placeMarks(steps, picture, view, BADGE_RADIUS)}
+              />
+            </>
+          )}
+        </View>
+      </Tappable>
+      <View style={styles.side}>
+        {!isNarrow && (
+          <Locator
+            uri={uri}
+            image={guide}
+            step={step}
+            closeUp={picture && { picture, view }}
+          />
+        )}
+        <Button
+          kind={isNarrow ? 'plain' : 'tile'}
+          label={t('guide.zoom')}
+          icon={ZoomIcon}
+          onPress={zoom}
+        />
+      </View>
+    </View>
+  );
+}

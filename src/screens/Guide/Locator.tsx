@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+import type { Step } from '../../../contract/guide';
+import { Marks } from '../../components/ui/Marks/Marks';
+import { Screenshot } from '../../components/ui/Screenshot/Screenshot';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import layout from '../../styles/layout';
+import { frameWhole, type ImageSize } from '../../utils/framePicture';
+import type { Rect, Size } from '../../utils/geometry';
+import { placeMarks } from '../../utils/placeMarks';
+import styles from './Guide.style';
+
+const BADGE_RADIUS = 5;
+
+interface CloseUp {
+  picture: Rect;
+  view: Size;
+}
+
+interface Props {
+  uri: string;
+  image: ImageSize;
+  step?: Step;
+  closeUp: CloseUp | null;
+}
+
+function windowOn(whole: Rect, { picture, view }: CloseUp) {
+  const scale = whole.width / picture.width;
+  return {
+    left: whole.x - picture.x * scale,
+    top: whole.y - picture.y * scale,
+    width: view.width * scale,
+    height: view.height * scale,
+  };
+}
+
+/** The whole screen in small, with a frame around the part that is shown large. */
+export function Locator({ uri, image, step, closeUp }: Props) {
+  const [view, onLayout] = useMeasuredSize();
+  const whole = view && { ...frameWhole(image, view), y: 0 };
+  return (
+    <View aria-hidden onLayout={onLayout} style={layout.grow}>
+      {whole && step && closeUp && (
+        <>
+          <Screenshot uri={uri} {...whole} />
+          <View style={[styles.locatorWindow, windowOn(whole, closeUp)]} />
+          <Marks
+            view={view}
+            marks={placeMarks([step], whole, view, BADGE_RADIUS)}
+          />
+        </>
+      )}
+    </View>
+  );
+}
