@@ -13,6 +13,13 @@ const newPageReplySchema = z.object({ page: hostedPageSchema });
 const pageReplySchema = z.object({ page: hostedPageSchema.nullable() });
 const accountReplySchema = z.object({ account: accountSchema.nullable() });
 
+/** The log keeps an error's class and `statusCode`, but not its message. */
+class BillingStatusError extends Error {
+  constructor(readonly statusCode: number) {
+    super(`The billing service answered ${statusCode}`);
+  }
+}
+
 interface HttpBillingOptions {
   url: string;
   apiKey: string;
@@ -46,7 +53,7 @@ export function createHttpBillingProvider({
       // Read even a failure to its end, so that the connection is used again.
       const text = await response.text();
       if (!response.ok) {
-        throw new Error(`The billing service answered ${response.status}`);
+        throw new BillingStatusError(response.status);
       }
       return schema.parse(JSON.parse(text));
     } catch (cause) {
