@@ -29,8 +29,7 @@ export class ApiError extends Error {
   }
 }
 
+const errorResponse = errorBodySchema.meta({ id: 'Error' });
+
 /** Spread into a route's `schema.response`. */
-export const ERROR_RESPONSES = {
-  '4xx': errorBodySchema,
-  '5xx': errorBodySchema,
-};
+export const ERROR_RESPONSES = { '4xx': errorResponse, '5xx': errorResponse };

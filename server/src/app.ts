@@ -14,6 +14,7 @@ import type { VisionModel } from './guide/visionModel';
 import { identifyInstall } from './http/auth';
 import { burstLimit } from './http/burstLimit';
 import { refuseUnknownRoute, sendError } from './http/errorHandler';
+import { hangUpWhenClosing } from './http/hangUpWhenClosing';
 import { healthRoute } from './http/healthRoute';
 import { lingerForUpload } from './http/lingerForUpload';
 import { privateLogger, type LogOptions } from './http/logging';
@@ -54,6 +55,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
   app.setNotFoundHandler(refuseUnknownRoute);
   app.decorateRequest('installHash', '');
   app.addHook('onSend', lingerForUpload);
+  hangUpWhenClosing(app);
 
   app.register(swagger, OPEN_API);
   app.register(rateLimit, { global: false });

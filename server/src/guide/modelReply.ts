@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { cautionReasonSchema, stepActionSchema } from '../../../contract/guide';
 
-const boxSchema = z.array(z.number()).length(4);
+// Some endpoints reject a schema with bounds, so the relay checks those itself.
+const boxSchema = z.array(z.number()).describe('Exactly four numbers');
 
 /** Caution comes first, so that the model settles it before it writes steps. */
 export const modelReplySchema = z.object({

@@ -18,11 +18,18 @@ const words = (maxCharacters: number) =>
 
 const boxSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 
-const noReason = z.literal([null, '', 'none', 'null']).transform(() => null);
+const NO_REASON = ['', 'none', 'null'];
+
+/** A reason that we don't know is still a reason. */
+const reasonSchema = z
+  .string()
+  .transform(reason => reason.trim().toLowerCase().replace(/[ -]/g, '_'))
+  .transform(reason => (NO_REASON.includes(reason) ? null : reason))
+  .pipe(cautionReasonSchema.nullable().catch('other'));
 
 /** Only the reason must be sound: a flaw in the rest never costs the warning. */
 const writtenCautionSchema = z.object({
-  reason: noReason.or(z.string().pipe(cautionReasonSchema.catch('other'))),
+  reason: reasonSchema.nullable(),
   text: words(LIMITS.cautionCharacters).nullable().catch(null),
   region: boxSchema.nullable().catch(null),
 });

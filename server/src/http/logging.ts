@@ -1,4 +1,5 @@
 import type { FastifyRequest, FastifyServerOptions, LogLevel } from 'fastify';
+import { ApiError } from '../apiError';
 
 export interface LogOptions {
   level: LogLevel;
@@ -17,14 +18,15 @@ type LoggedError = {
 
 /**
  * Errors quote their input: the model client's hold the whole picture, and a
- * parser's message holds the text. So only the kind and the place are logged.
+ * parser's message holds the text. So only their kind and place are logged,
+ * and no message but our own.
  */
 function describeError(thrown: unknown): LoggedError {
   const error: Partial<Error & LoggedError> = Object(thrown);
   const heading = String(error.message).split('\n').length;
   return {
     type: error.constructor.name,
-    message: '[withheld]',
+    message: thrown instanceof ApiError ? thrown.message : '[withheld]',
     stack: error.stack?.split('\n').slice(heading).join('\n') ?? '',
     code: error.code,
     statusCode: error.statusCode,
@@ -43,4 +45,6 @@ export const privateLogger = (
 ): FastifyServerOptions['logger'] => ({
   ...options,
   serializers: { err: describeError, req: describeRequest },
+  // At `trace`, the multipart plugin logs the headers, install id included.
+  redact: ['busboyOptions'],
 });

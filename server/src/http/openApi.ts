@@ -1,5 +1,8 @@
 import type { SwaggerOptions } from '@fastify/swagger';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import {
+  jsonSchemaTransform,
+  jsonSchemaTransformObject,
+} from 'fastify-type-provider-zod';
 
 export const OPEN_API: SwaggerOptions = {
   openapi: {
@@ -18,4 +21,5 @@ export const OPEN_API: SwaggerOptions = {
     security: [{ install: [] }],
   },
   transform: jsonSchemaTransform,
+  transformObject: jsonSchemaTransformObject,
 };

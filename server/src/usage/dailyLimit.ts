@@ -1,7 +1,12 @@
 import { LIMITS } from '../../../contract/limits';
 import { ApiError } from '../apiError';
+import { readAccountCode } from '../billing/customerLinks';
 import type { Db } from '../db/database';
-import { addTodaysUsage, type DayUsage } from './usageRepository';
+import {
+  addTodaysUsage,
+  isStillLinked,
+  type DayUsage,
+} from './usageRepository';
 
 /** A failed ask is free for the user, but the model is paid all the same. */
 const ATTEMPTS_PER_DAY = 300;
@@ -24,11 +29,16 @@ export function checkDailyLimit({ count, attempts }: DayUsage) {
   }
 }
 
-/** Rejects if parallel asks took today's last answers meanwhile. */
+/** Rejects if, meanwhile, other asks took today's last answers or the plan moved. */
 export async function countAnswer(db: Db, installHash: string) {
-  if (!(await addTodaysUsage(db, installHash, { count: 1, attempts: 1 }))) {
-    throw answersUsedUp();
+  const answer = { count: 1, attempts: 1 };
+  const linked = isStillLinked(installHash);
+  if (await addTodaysUsage(db, installHash, answer, linked)) {
+    return;
   }
+  throw (await readAccountCode(db, installHash))
+    ? answersUsedUp()
+    : new ApiError('plan_required', 'The plan has moved to another phone.');
 }
 
 export const countFailedAttempt = (db: Db, installHash: string) =>

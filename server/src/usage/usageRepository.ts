@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { LIMITS } from '../../../contract/limits';
 import { japanDay } from '../../../contract/usage';
 import type { Db } from '../db/database';
@@ -30,17 +30,22 @@ export async function readTodaysUsage(
 }
 
 /**
- * False, with nothing added, when today's answers are used up. It is a single
- * statement, so the limit is exact over any number of processes.
+ * False, with nothing added, when today's answers are used up or `onlyIf` fails.
+ * It is a single statement, so the limit is exact over any number of processes.
  */
 export async function addTodaysUsage(
   db: Db,
   installHash: string,
-  added: DayUsage,
+  { count, attempts }: DayUsage,
+  onlyIf: Expression<SqlBool> = sql`true`,
 ): Promise<boolean> {
+  const day = japanDay(Date.now());
   const row = await db
     .insertInto('usage')
-    .values({ ...todaysKey(installHash), ...added })
+    .columns(['install_hash', 'day_jst', 'count', 'attempts'])
+    .expression(
+      sql`select ${installHash}, ${day}, ${count}, ${attempts} where ${onlyIf}`,
+    )
     .onConflict(conflict =>
       conflict
         .columns(['day_jst', 'install_hash'])
@@ -54,6 +59,10 @@ export async function addTodaysUsage(
     .executeTakeFirst();
   return row !== undefined;
 }
+
+/** Takes turns with a restore that is moving the link, and the count with it. */
+export const isStillLinked = (installHash: string) =>
+  sql<SqlBool>`exists (select from customer_links where install_hash = ${installHash} for share)`;
 
 /** Call it in the transaction that moves the customer link. */
 export async function moveTodaysUsage(
