@@ -18,3 +18,17 @@ export const modelReply = (changes: Partial<ModelReply> = {}): ModelReply => ({
   steps: [modelStep()],
   ...changes,
 });
+
+/** What an OpenAI-compatible endpoint sends back. */
+export const chatCompletion = (content: unknown, finishReason = 'stop') => ({
+  choices: [
+    {
+      message: {
+        role: 'assistant',
+        content:
+          typeof content === 'string' ? content : JSON.stringify(content),
+      },
+      finish_reason: finishReason,
+    },
+  ],
+});
