@@ -29,11 +29,12 @@ body {
 
 .side {
   display: grid;
-  grid-template-rows: minmax(0, auto) 76px;
+  grid-template-rows: minmax(0, auto) 96px;
   align-items: start;
   gap: 12px;
   width: clamp(420px, 36vw, 468px);
-  max-height: calc(100dvh - 24px);
+  max-height: calc(100dvh - 8px);
+  margin-block: -8px;
 }
 
 #caption {
@@ -42,10 +43,14 @@ body {
 }
 
 .side #caption {
+  box-sizing: border-box;
+  max-height: 100%;
+  overflow-y: auto;
   padding: 10px 16px;
   border-radius: 4px 16px 16px;
   background: var(--ink);
   line-height: 1.35;
+  white-space: pre-line;
 }
 
 #caption::before {
