@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import Tts, { type TtsEvent } from 'react-native-tts';
+import { succeeds } from '../../utils/succeeds';
 import type { Speech, SpeechOutcome } from './device';
 
 const VOICES = { en: 'en-US', ja: 'ja-JP' };
@@ -13,12 +14,6 @@ const END_EVENTS =
 
 type Voice = Parameters<Speech['speak']>[1];
 type UtteranceId = TtsEvent['utteranceId'];
-
-const succeeds = (call: Promise<unknown>) =>
-  call.then(
-    () => true,
-    () => false,
-  );
 
 /** Settles when this text has ended, ignoring late events of the one before. */
 function utter(text: string, stopped: AbortSignal) {
