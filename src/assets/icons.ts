@@ -14,6 +14,7 @@ export { default as InfoIcon } from 'lucide-react-native/icons/info';
 export { default as KeyboardIcon } from 'lucide-react-native/icons/keyboard';
 export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as MinusIcon } from 'lucide-react-native/icons/minus';
+export { default as MoreBelowIcon } from 'lucide-react-native/icons/chevron-down';
 export { default as OfflineIcon } from 'lucide-react-native/icons/wifi-off';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';
 export { default as PictureIcon } from 'lucide-react-native/icons/image';

@@ -11,6 +11,7 @@ export function useRoom() {
     textScale,
     /** Words need the whole width, so what stood beside them goes above. */
     isNarrow: width / textScale < 290,
+    isWide: width / textScale >= 350,
     /** Only the main action can stay pinned; the rest scrolls. */
     isShort: height / textScale < 640,
     isTall: height / textScale >= 780,

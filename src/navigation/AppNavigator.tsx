@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useRuntime } from '../hooks/useRuntime';
 import { Guide } from '../screens/Guide/Guide';
 import { Home } from '../screens/Home/Home';
 import { Memo } from '../screens/Memo/Memo';
@@ -15,10 +16,10 @@ import { Settings } from '../screens/Settings/Settings';
 import { Welcome } from '../screens/Welcome/Welcome';
 import { Working } from '../screens/Working/Working';
 import { Zoom } from '../screens/Zoom/Zoom';
-import { useRuntime } from '../hooks/useRuntime';
 import { colors } from '../styles/theme';
 import { resumedRoutes } from './resumedRoutes';
 import type { Routes } from './routes';
+import { SharedInPictures } from './SharedInPictures';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -67,6 +68,7 @@ export function AppNavigator() {
           <Stack.Screen name="Settings" component={Settings} />
           <Stack.Screen name="Privacy" component={Privacy} />
         </Stack.Navigator>
+        <SharedInPictures />
       </NavigationContainer>
     </CrashBoundary>
   );

@@ -34,6 +34,8 @@ interface AskState {
   /** Sends the draft. Does nothing while an ask is under way. */
   send(): Promise<void>;
   cancel(): void;
+  /** Stops the call but keeps its place, so that the next launch offers Retry. */
+  abort(): void;
 }
 
 interface Dependencies {
@@ -118,7 +120,7 @@ export function createAskStore(dependencies: Dependencies) {
     return { phase: 'failed', ...result, failure };
   }
 
-  return createStore<AskState>(set => ({
+  return createStore<AskState>((set, get) => ({
     progress:
       draft.getState().draft.waitingFor === 'answer'
         ? { phase: 'failed', failure: 'interrupted' }
@@ -149,7 +151,11 @@ export function createAskStore(dependencies: Dependencies) {
     },
 
     cancel() {
+      get().abort();
       draft.getState().waitFor(null);
+    },
+
+    abort() {
       underWay?.abort();
       underWay = null;
     },

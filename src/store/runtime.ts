@@ -58,7 +58,10 @@ export async function createRuntime(
     guide.getState().open(saved.unseenAnswer);
     draft.getState().clear();
   }
-  await goals.getState().refresh();
+  await Promise.all([
+    goals.getState().refresh(),
+    draft.getState().findEarlierGuides(),
+  ]);
 
   const stores = {
     dialogs,
@@ -94,7 +97,7 @@ export async function createRuntime(
     plan.getState().refresh();
     return () => {
       subscriptions.forEach(unsubscribe => unsubscribe());
-      stores.ask.getState().cancel();
+      stores.ask.getState().abort();
       stores.speech.getState().stop();
     };
   }

@@ -3,6 +3,7 @@ export const colors = {
   backdropBottom: '#46208F',
   white: '#FFFFFF',
   lavender: '#E9E1FF',
+  lilac: '#C9B8FF',
   ink: '#1B1233',
   quietInk: '#4A4163',
   tint: '#EFE9FF',
@@ -11,7 +12,6 @@ export const colors = {
   caution: '#FFD83D',
   mark: '#E00000',
   deepRed: '#B00000',
-  hairline: 'rgba(233, 225, 255, 0.35)',
   pictureDim: 'rgba(27, 18, 51, 0.2)',
   dialogDim: 'rgba(14, 6, 33, 0.8)',
 } as const;

@@ -1,4 +1,4 @@
-import { clamp, type Point, type Rect, type Size } from './geometry';
+import { clamp, type Circle, type Rect, type Size } from './geometry';
 
 export interface ImageSize {
   imageWidth: number;
@@ -8,6 +8,9 @@ export interface ImageSize {
 /** Tablet screens hold smaller words than phones, so they are drawn larger. */
 const TABLET_ASPECT_RATIO = 1.7;
 const TABLET_LONG_SIDE = 760;
+
+const SMALLEST_CIRCLE = 32;
+const OUTLINE = 8;
 
 /** The whole picture, as large as fits, in the middle of the view. */
 export function frameWhole(image: ImageSize, view: Size): Rect {
@@ -25,8 +28,19 @@ export function frameWhole(image: ImageSize, view: Size): Rect {
   };
 }
 
-/** The picture filling the view, large enough to read, panned to `focus` (0–1). */
-export function frameCloseUp(image: ImageSize, view: Size, focus: Point): Rect {
+/** Centres `at`, stopping at the picture's edge unless that would cut the circle. */
+function panTo(at: number, picture: number, view: number, clearance: number) {
+  const margin = Math.min(clearance, view / 2);
+  const withinEdges = clamp(view / 2 - at, view - picture, 0);
+  return clamp(withinEdges, margin - at, view - margin - at);
+}
+
+/** The picture filling the view, large enough to read, panned to a step's circle. */
+export function frameCloseUp(
+  image: ImageSize,
+  view: Size,
+  focus: Circle,
+): Rect {
   const longSide = Math.max(image.imageWidth, image.imageHeight);
   const isTablet =
     longSide / Math.min(image.imageWidth, image.imageHeight) <
@@ -38,9 +52,10 @@ export function frameCloseUp(image: ImageSize, view: Size, focus: Point): Rect {
   );
   const width = image.imageWidth * scale;
   const height = image.imageHeight * scale;
+  const clearance = Math.max(focus.radius * width, SMALLEST_CIRCLE) + OUTLINE;
   return {
-    x: clamp(view.width / 2 - focus.x * width, view.width - width, 0),
-    y: clamp(view.height / 2 - focus.y * height, view.height - height, 0),
+    x: panTo(focus.x * width, width, view.width, clearance),
+    y: panTo(focus.y * height, height, view.height, clearance),
     width,
     height,
   };

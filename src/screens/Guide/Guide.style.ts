@@ -3,7 +3,6 @@ import { colors, radii, sizes, space } from '../../styles/theme';
 
 export default StyleSheet.create({
   pictureRow: { flexGrow: 1, flexDirection: 'row', gap: space.s },
-  pictureColumn: { flexGrow: 1, gap: space.s },
   closeUp: {
     flexGrow: 1,
     minHeight: 170,

@@ -1,5 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ZoomIcon } from '../../assets/icons';
 import { AppText } from '../../components/ui/AppText/AppText';
+import { Button } from '../../components/ui/Button/Button';
 import { CautionBanner } from '../../components/ui/CautionBanner/CautionBanner';
 import { Note } from '../../components/ui/Note/Note';
 import { Screen } from '../../components/ui/Screen/Screen';
@@ -24,7 +27,8 @@ const LONGEST_TITLE = 32;
 
 export function Guide() {
   const { t, i18n } = useTranslation();
-  const { isTall, isNarrow } = useRoom();
+  const navigation = useNavigation();
+  const { isTall, isWide, isNarrow } = useRoom();
   const open = useOpenGuide();
   const { guide, goal, stepIndex, readOnly, saved } = open;
   const sending = useSendToFamily(guide);
@@ -35,10 +39,9 @@ export function Guide() {
   useOnLeave(useActions('guide').close);
 
   const goalText = goal?.text ?? '';
-  const goalIsLong = goalText.length > LONGEST_TITLE;
-  const topBar = useBackBar(
-    goalText && !goalIsLong ? goalText : t('guide.untitled'),
-  );
+  const goalGoesBelow = goalText.length > (isNarrow ? 0 : LONGEST_TITLE);
+  const title = goalText && !goalGoesBelow ? goalText : t('guide.untitled');
+  const topBar = useBackBar(isNarrow ? undefined : title);
   const familyButtons = <FamilyButtons onSend={sending.start} />;
 
   return (
@@ -54,7 +57,7 @@ export function Guide() {
       <Screen
         topBar={readOnly ? topBar : { ...topBar, backLabel: t('common.home') }}
         scrollKey={stepIndex}
-        pinned={<StepButtons show={isNarrow ? 'main' : 'all'} />}
+        pinned={<StepButtons show={isWide ? 'all' : 'main'} />}
         pinnedIfRoom={
           <>
             {isTall && familyButtons}
@@ -66,14 +69,21 @@ export function Guide() {
       >
         <CautionBanner caution={guide.caution} />
         {!saved && <Note isProblem text={t('guide.notSaved')} />}
+        <PictureTip />
         <GuidePicture guide={guide} step={guide.steps[stepIndex]} />
         <StepCard guide={guide} stepIndex={stepIndex} words={words} />
-        {isNarrow && <StepButtons show="others" />}
-        <PictureTip />
+        {!isWide && <StepButtons show="others" />}
+        {isNarrow && (
+          <Button
+            label={t('guide.zoom')}
+            icon={ZoomIcon}
+            onPress={() => navigation.navigate('Zoom')}
+          />
+        )}
         {guide.caution.flag && guide.caution.text ? (
           <Note text={t('guide.whyCaution')} detail={guide.caution.text} />
         ) : null}
-        {goalIsLong && <Note text={t('guide.goal')} detail={goalText} />}
+        {goalGoesBelow && <Note text={t('guide.goal')} detail={goalText} />}
         {!isTall && familyButtons}
       </Screen>
     </>

@@ -39,7 +39,7 @@ export function GuidePicture({ guide, step }: { guide: Guide; step?: Step }) {
     view && (step ? frameCloseUp(guide, view, step) : frameWhole(guide, view));
 
   return (
-    <View style={isNarrow ? styles.pictureColumn : styles.pictureRow}>
+    <View style={styles.pictureRow}>
       <Tappable
         label={
           step
@@ -58,7 +58,7 @@ export function GuidePicture({ guide, step }: { guide: Guide; step?: Step }) {
             <>
               <Screenshot uri={uri} {...picture} onError={showMissing} />
               <Marks
-                dimmed
+                dimmed={picture}
                 view={view}
                 marks={placeMarks(steps, picture, view, BADGE_RADIUS)}
               />
@@ -66,22 +66,22 @@ export function GuidePicture({ guide, step }: { guide: Guide; step?: Step }) {
           )}
         </View>
       </Tappable>
-      <View style={styles.side}>
-        {!isNarrow && (
+      {!isNarrow && (
+        <View style={styles.side}>
           <Locator
             uri={uri}
             image={guide}
             step={step}
             closeUp={picture && { picture, view }}
-          />
-        )}
-        <Button
-          kind={isNarrow ? 'plain' : 'tile'}
-          label={t('guide.zoom')}
-          icon={ZoomIcon}
-          onPress={zoom}
-        />
-      </View>
+          />{' '}
+          <Button
+            kind="tile"
+            label={t('guide.zoom')}
+            icon={ZoomIcon}
+            onPress={zoom}
+          />{' '}
+        </View>
+      )}
     </View>
   );
 }

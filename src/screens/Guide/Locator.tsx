@@ -4,7 +4,11 @@ import { Marks } from '../../components/ui/Marks/Marks';
 import { Screenshot } from '../../components/ui/Screenshot/Screenshot';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import layout from '../../styles/layout';
-import { frameWhole, type ImageSize } from '../../utils/framePicture';
+import {
+  frameWhole,
+  visiblePart,
+  type ImageSize,
+} from '../../utils/framePicture';
 import type { Rect, Size } from '../../utils/geometry';
 import { placeMarks } from '../../utils/placeMarks';
 import styles from './Guide.style';
@@ -25,11 +29,12 @@ interface Props {
 
 function windowOn(whole: Rect, { picture, view }: CloseUp) {
   const scale = whole.width / picture.width;
+  const shown = visiblePart(picture, view);
   return {
-    left: whole.x - picture.x * scale,
-    top: whole.y - picture.y * scale,
-    width: view.width * scale,
-    height: view.height * scale,
+    left: whole.x + (shown.x - picture.x) * scale,
+    top: whole.y + (shown.y - picture.y) * scale,
+    width: shown.width * scale,
+    height: shown.height * scale,
   };
 }
 

@@ -6,6 +6,7 @@ import { Button } from '../../components/ui/Button/Button';
 import { Card } from '../../components/ui/Card/Card';
 import { TextField } from '../../components/ui/TextField/TextField';
 import { useGoalProblem } from '../../hooks/useGoalProblem';
+import { useRoom } from '../../hooks/useRoom';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
 import layout from '../../styles/layout';
 import styles from './Home.style';
@@ -13,6 +14,7 @@ import styles from './Home.style';
 export function GoalCard({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const { goalText, continuedGoalId } = useAppStore('draft', it => it.draft);
+  const { isNarrow } = useRoom();
   const { typeGoal } = useActions('draft');
   const commonGoals = t('home.commonGoals', { returnObjects: true });
 
@@ -36,7 +38,7 @@ export function GoalCard({ children }: PropsWithChildren) {
               key={label}
               label={label}
               onPress={() => typeGoal(goal)}
-              style={styles.commonGoal}
+              style={[layout.grow, !isNarrow && styles.halfWidth]}
             />
           ))}
         </View>

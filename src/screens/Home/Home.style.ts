@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../styles/theme';
 
 export default StyleSheet.create({
-  commonGoal: { flexGrow: 1, minWidth: '45%' },
+  halfWidth: { flexBasis: '45%', paddingHorizontal: space.xs },
   choose: { minHeight: 88 },
   questionsLeft: {
     marginTop: 'auto',

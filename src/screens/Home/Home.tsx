@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ClockIcon, SettingsIcon } from '../../assets/icons';
+import {
+  AllPhotosIcon,
+  ClockIcon,
+  PictureIcon,
+  SettingsIcon,
+} from '../../assets/icons';
+import { Button } from '../../components/ui/Button/Button';
 import { IconBubble } from '../../components/ui/IconBubble/IconBubble';
 import { LinkCard } from '../../components/ui/LinkCard/LinkCard';
 import { OfflineNote } from '../../components/ui/OfflineNote/OfflineNote';
@@ -8,27 +14,48 @@ import { Screen } from '../../components/ui/Screen/Screen';
 import { Wordmark } from '../../components/ui/Wordmark/Wordmark';
 import { useRoom } from '../../hooks/useRoom';
 import { useAppStore } from '../../hooks/useRuntime';
-import { ChooseButton } from './ChooseButton';
 import { ContinueCards } from './ContinueCards';
 import { GoalCard } from './GoalCard';
+import styles from './Home.style';
 import { QuestionsLeft } from './QuestionsLeft';
-import { useSharedInPictures } from './useSharedInPictures';
+import { useChooser } from './useChooser';
 
 export function Home() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isShort } = useRoom();
   const continuedGoalId = useAppStore('draft', it => it.draft.continuedGoalId);
-  useSharedInPictures();
+  const { choose, disabled, offersAllPhotos } = useChooser();
+
+  const chooseButton = (
+    <Button
+      kind="main"
+      label={t('home.choose')}
+      icon={PictureIcon}
+      disabled={disabled}
+      onPress={() => choose('screenshots')}
+      style={styles.choose}
+    />
+  );
 
   return (
     <Screen
-      pinned={isShort && <ChooseButton />}
+      pinned={isShort && chooseButton}
       scrollKey={continuedGoalId ?? undefined}
     >
       <Wordmark />
       <OfflineNote />
-      <GoalCard>{!isShort && <ChooseButton />}</GoalCard>
+      <GoalCard>
+        {!isShort && chooseButton}
+        {offersAllPhotos && (
+          <Button
+            label={t('home.allPhotos')}
+            icon={AllPhotosIcon}
+            disabled={disabled}
+            onPress={() => choose('all')}
+          />
+        )}
+      </GoalCard>
       <ContinueCards />
       <LinkCard
         label={t('pastGuides.title')}

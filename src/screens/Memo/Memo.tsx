@@ -10,6 +10,7 @@ import { Screen } from '../../components/ui/Screen/Screen';
 import { TextField } from '../../components/ui/TextField/TextField';
 import { MEMO_CHARACTERS } from '../../db/records';
 import { useOpenGuide } from '../../hooks/useOpenGuide';
+import { useRoom } from '../../hooks/useRoom';
 import { useActions } from '../../hooks/useRuntime';
 import layout from '../../styles/layout';
 import styles from './Memo.style';
@@ -17,6 +18,7 @@ import styles from './Memo.style';
 export function Memo() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isNarrow } = useRoom();
   const { guide, goal, unsavedMemo } = useOpenGuide();
   const { editMemo, saveMemo } = useActions('guide');
   const { confirm, tell } = useActions('dialogs');
@@ -54,7 +56,7 @@ export function Memo() {
   return (
     <Screen
       topBar={{
-        title: t('memo.title'),
+        title: isNarrow ? undefined : t('memo.title'),
         backLabel: t('common.cancel'),
         onBack: navigation.goBack,
       }}

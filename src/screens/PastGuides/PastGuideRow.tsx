@@ -63,7 +63,7 @@ function GuideLink({
 
 export const PastGuideRow = memo(({ id, entry }: PastGuide) => {
   const { t } = useTranslation();
-  const { isNarrow } = useRoom();
+  const { isWide } = useRoom();
   const { remove } = useActions('pastGuides');
   const { confirm, tell } = useActions('dialogs');
 
@@ -75,7 +75,7 @@ export const PastGuideRow = memo(({ id, entry }: PastGuide) => {
 
   return (
     <SwipeToDelete onSwiped={deleteIfConfirmed}>
-      <Card style={!isNarrow && styles.sideBySide}>
+      <Card style={isWide && styles.sideBySide}>
         {entry ? (
           <GuideLink entry={entry} onLongPress={deleteIfConfirmed} />
         ) : (
@@ -84,7 +84,7 @@ export const PastGuideRow = memo(({ id, entry }: PastGuide) => {
           </AppText>
         )}
         <Button
-          kind={isNarrow ? 'plain' : 'tile'}
+          kind={isWide ? 'tile' : 'plain'}
           label={t('pastGuides.delete')}
           icon={DeleteIcon}
           onPress={deleteIfConfirmed}

@@ -3,8 +3,8 @@ import layout from '../../styles/layout';
 import { radii, space } from '../../styles/theme';
 
 export default StyleSheet.create({
-  list: { ...layout.column, paddingVertical: space.xs },
-  row: { marginBottom: space.s + 2, borderRadius: radii.l },
+  list: { ...layout.column, paddingBottom: space.s },
+  row: { marginVertical: space.xs + 1, borderRadius: radii.l },
   sideBySide: { ...layout.row, gap: space.s + 2 },
   wide: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   bin: { width: 96, alignItems: 'center', justifyContent: 'center' },

@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Plan, PlanId, PlanOffer } from '../../../contract/billing';
-import { LIMITS } from '../../../contract/limits';
-import { CheckIcon } from '../../assets/icons';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
-import { Icon } from '../../components/ui/Icon/Icon';
 import { Note } from '../../components/ui/Note/Note';
 import { WaitingCard } from '../../components/ui/WaitingCard/WaitingCard';
-import layout from '../../styles/layout';
-import { colors } from '../../styles/theme';
-import styles from './Plan.style';
+import { useRoom } from '../../hooks/useRoom';
+import { Benefits } from './Benefits';
 import { PlanCard } from './PlanCard';
 
 interface Props {
@@ -28,6 +23,7 @@ function savingOf(plan: Plan, plans: Plan[]) {
 
 export function PlanChoices({ offer, onReload, onStart }: Props) {
   const { t } = useTranslation();
+  const { isShort } = useRoom();
 
   if (offer === 'loading') {
     return <WaitingCard text={t('plan.loading')} />;
@@ -40,24 +36,13 @@ export function PlanChoices({ offer, onReload, onStart }: Props) {
     );
   }
 
-  const benefits = t('plan.benefits', {
-    returnObjects: true,
-    limit: LIMITS.asksPerDay,
-  });
+  const hasEnded = offer.entitlement.status === 'expired';
+  // With large text the prices come first, or Start would be screens away.
+  const benefitsLead = !isShort && !hasEnded;
   return (
     <>
-      {offer.entitlement.status === 'expired' ? (
-        <Note text={t('plan.expired')} />
-      ) : (
-        <View style={styles.benefits}>
-          {benefits.map(benefit => (
-            <View key={benefit} style={styles.benefit}>
-              <Icon glyph={CheckIcon} color={colors.white} size={22} />
-              <AppText style={layout.fill}>{benefit}</AppText>
-            </View>
-          ))}
-        </View>
-      )}
+      {hasEnded && <Note text={t('plan.expired')} />}
+      {benefitsLead && <Benefits />}
       {offer.trialUsed && <AppText>{t('plan.trialUsed')}</AppText>}
       {offer.plans.map((plan, at) => (
         <PlanCard
@@ -68,6 +53,7 @@ export function PlanChoices({ offer, onReload, onStart }: Props) {
           onStart={() => onStart(plan.id)}
         />
       ))}
+      {!benefitsLead && <Benefits />}
       <AppText preset="small" quiet>
         {t('plan.howToCancel')}
       </AppText>

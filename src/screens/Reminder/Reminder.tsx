@@ -1,57 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { ClockIcon, LockIcon } from '../../assets/icons';
+import { Button } from '../../components/ui/Button/Button';
 import { Note } from '../../components/ui/Note/Note';
 import { OfflineNote } from '../../components/ui/OfflineNote/OfflineNote';
 import { PicturePreview } from '../../components/ui/PicturePreview/PicturePreview';
 import { Screen } from '../../components/ui/Screen/Screen';
-import { Button } from '../../components/ui/Button/Button';
-import { useNavigation } from '@react-navigation/native';
 import { useBackBar } from '../../hooks/useBackBar';
 import { useChoosePicture } from '../../hooks/useChoosePicture';
 import { useGoalProblem } from '../../hooks/useGoalProblem';
-import { useOnLeave } from '../../hooks/useOnLeave';
-import { usePlanGate } from '../../hooks/usePlanGate';
-import { useActions, useAppStore, useOnline } from '../../hooks/useRuntime';
-import { stackOf } from '../../navigation/routes';
-import type { LibraryEntry } from '../../db/libraryRepository';
-import { sameWording } from '../../services/goals';
+import { useAppStore, useOnline } from '../../hooks/useRuntime';
 import { PickerTapShield } from './PickerTapShield';
+import { useChosenPicture } from './useChosenPicture';
 
 export function Reminder() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const mayAsk = usePlanGate();
+  const { picture, send, openSavedGuide } = useChosenPicture();
   const choosePicture = useChoosePicture();
   const goalProblem = useGoalProblem();
   const online = useOnline();
-  const picture = useAppStore('draft', state => state.draft.picture);
-  const savedGuide = useAppStore('draft', ({ draft, earlierGuides }) =>
-    earlierGuides.find(
-      it => it.goal && sameWording(it.goal.text, draft.goalText),
-    ),
-  );
   const noteSeen = useAppStore('settings', it => it.settings.providerNoteSeen);
-  const settings = useActions('settings');
-  const draft = useActions('draft');
-  const guide = useActions('guide');
-  const ask = useActions('ask');
-
-  useOnLeave(draft.discardPicture);
-
-  async function send() {
-    if (await mayAsk()) {
-      ask.send();
-      navigation.navigate('Working');
-      settings.change({ providerNoteSeen: true });
-    }
-  }
-
-  function openSaved(entry: LibraryEntry) {
-    guide.open(entry);
-    draft.typeGoal('');
-    navigation.dispatch(stackOf('Home', 'Guide'));
-  }
-
   const sending = {
     disabled: !online || goalProblem !== undefined,
     onPress: send,
@@ -62,11 +29,11 @@ export function Reminder() {
       <Screen
         topBar={useBackBar(t('reminder.title'))}
         pinned={
-          savedGuide ? (
+          openSavedGuide ? (
             <Button
               kind="main"
               label={t('reminder.openSaved')}
-              onPress={() => openSaved(savedGuide)}
+              onPress={openSavedGuide}
             />
           ) : (
             <Button kind="main" label={t('reminder.send')} {...sending} />
@@ -74,7 +41,7 @@ export function Reminder() {
         }
         pinnedIfRoom={
           <>
-            {savedGuide && (
+            {openSavedGuide && (
               <Button label={t('reminder.askAgain')} {...sending} />
             )}
             <Button
@@ -87,7 +54,7 @@ export function Reminder() {
       >
         <OfflineNote />
         {goalProblem && <Note isProblem text={goalProblem} />}
-        {savedGuide ? (
+        {openSavedGuide ? (
           <Note icon={ClockIcon} text={t('reminder.alreadyAsked')} />
         ) : (
           <Note

@@ -5,7 +5,6 @@ import { SuccessIcon } from '../../assets/icons';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Card } from '../../components/ui/Card/Card';
 import { Icon } from '../../components/ui/Icon/Icon';
-import { Note } from '../../components/ui/Note/Note';
 import { Tappable } from '../../components/ui/Tappable/Tappable';
 import { useNarration } from '../../hooks/useNarration';
 import { usePhone } from '../../hooks/usePhone';
@@ -62,11 +61,10 @@ export function PracticePage({ onPractised }: { onPractised(): void }) {
   return (
     <>
       <AppText role="heading" preset="title">
-        {t('welcome.practice.title')}
+        {t(`welcome.practice.${stage === 'hint' ? 'nearly' : 'title'}`)}
       </AppText>
-      <AppText preset="heading">{t('welcome.practice.body')}</AppText>
+      <AppText preset="label">{message}</AppText>
       <SampleScreen overlay={renderTargets} />
-      {stage === 'hint' && <Note text={message} />}
     </>
   );
 }

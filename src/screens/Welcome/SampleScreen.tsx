@@ -60,7 +60,9 @@ export function SampleScreen({
             {ROWS.map(({ name, icon }) => (
               <View key={name} style={styles.sampleRow}>
                 <Icon glyph={icon} color={colors.brightViolet} size={22} />
-                <AppText>{t(`welcome.practice.rows.${name}`)}</AppText>
+                <AppText style={styles.sampleLabel}>
+                  {t(`welcome.practice.rows.${name}`)}
+                </AppText>
               </View>
             ))}
           </View>

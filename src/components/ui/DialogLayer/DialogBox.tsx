@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, ScrollView, View } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { usePhone } from '../../../hooks/usePhone';
 import { useActions } from '../../../hooks/useRuntime';
 import { useSafeAreaPadding } from '../../../hooks/useSafeAreaPadding';
@@ -10,6 +10,7 @@ import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
 import { Card } from '../Card/Card';
 import { FadeIn } from '../FadeIn/FadeIn';
+import { Scroller } from '../Scroller/Scroller';
 import styles from './DialogBox.style';
 
 export function DialogBox({ dialog }: { dialog: Dialog }) {
@@ -44,12 +45,14 @@ export function DialogBox({ dialog }: { dialog: Dialog }) {
     >
       <FadeIn style={styles.frame}>
         <Card style={styles.card}>
-          <ScrollView persistentScrollbar contentContainerStyle={layout.stack}>
-            <AppText role="heading" preset="step">
-              {title}
-            </AppText>
-            <AppText>{body}</AppText>
-          </ScrollView>
+          <Scroller>
+            <View style={layout.stack}>
+              <AppText role="heading" preset="step">
+                {title}
+              </AppText>
+              <AppText>{body}</AppText>
+            </View>
+          </Scroller>
           {/* The choice that loses nothing is the obvious one. */}
           <Button kind="main" label={decline} onPress={() => close(false)} />
           {confirm ? (

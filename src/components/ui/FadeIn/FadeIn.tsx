@@ -2,15 +2,15 @@ import { useEffect } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 
 const RISE = 12;
 
-/** Reanimated skips the motion by itself under "reduce motion". */
 export function FadeIn({ style, ...props }: ViewProps) {
-  const shown = useSharedValue(0);
+  const shown = useSharedValue(useReducedMotion() ? 1 : 0);
   useEffect(() => shown.set(withTiming(1, { duration: 220 })), [shown]);
   const entering = useAnimatedStyle(() => ({
     opacity: shown.get(),

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import layout from '../../../styles/layout';
 import { colors } from '../../../styles/theme';
-import type { Size } from '../../../utils/geometry';
+import type { Rect, Size } from '../../../utils/geometry';
 import type { Mark } from '../../../utils/placeMarks';
 import { MarkLines } from './MarkLines';
 import { MarkSigns } from './MarkSigns';
@@ -10,16 +10,16 @@ import { MarkSigns } from './MarkSigns';
 interface Props {
   marks: Mark[];
   view: Size;
-  /** Shades everything outside the circles. */
-  dimmed?: boolean;
+  /** The part to shade, apart from the circles. */
+  dimmed?: Rect;
 }
 
-function shadeAround(marks: Mark[], { width, height }: Size) {
+function shadeAround(marks: Mark[], area: Rect) {
   const holes = marks.map(
     ({ circle: { x, y, radius: r } }) =>
       `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0Z`,
   );
-  return `M0 0H${width}V${height}H0Z${holes.join('')}`;
+  return `M${area.x} ${area.y}h${area.width}v${area.height}H${area.x}Z${holes.join('')}`;
 }
 
 /** Draws placed marks over the picture that shares its parent. */
@@ -29,7 +29,7 @@ export function Marks({ marks, view, dimmed }: Props) {
       <Svg width={view.width} height={view.height}>
         {dimmed && marks.length > 0 && (
           <Path
-            d={shadeAround(marks, view)}
+            d={shadeAround(marks, dimmed)}
             fill={colors.pictureDim}
             fillRule="evenodd"
           />

@@ -1,10 +1,8 @@
 import { StyleSheet } from 'react-native';
 import layout from '../../../styles/layout';
-import { colors, space } from '../../../styles/theme';
+import { space } from '../../../styles/theme';
 
 export default StyleSheet.create({
-  scroller: { flex: 1, borderBottomWidth: 1, borderColor: 'transparent' },
-  cutOff: { borderColor: colors.hairline },
   content: {
     ...layout.column,
     flexGrow: 1,
@@ -14,7 +12,7 @@ export default StyleSheet.create({
   pinned: {
     ...layout.column,
     gap: space.s,
-    paddingTop: space.xs,
+    paddingTop: space.xs + 2,
     paddingBottom: space.s,
   },
 });

@@ -7,7 +7,7 @@ import { Button } from '../Button/Button';
 import styles from './TopBar.style';
 
 export interface TopBarProps {
-  title: string;
+  title?: string;
   backLabel: string;
   onBack(): void;
 }
@@ -35,5 +35,5 @@ export function TopBar({ title, backLabel, onBack }: TopBarProps) {
 
 /** Heads the scrolling content when the bar has no room for its title. */
 export function DisplacedTitle({ title }: Pick<TopBarProps, 'title'>) {
-  return useRoom().isNarrow ? <Title title={title} /> : null;
+  return useRoom().isNarrow && title ? <Title title={title} /> : null;
 }

@@ -1,17 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { AllPhotosIcon, PictureIcon } from '../../assets/icons';
-import { Button } from '../../components/ui/Button/Button';
 import { useChoosePicture } from '../../hooks/useChoosePicture';
 import { useGoalProblem } from '../../hooks/useGoalProblem';
 import { usePhone } from '../../hooks/usePhone';
 import { useOnline } from '../../hooks/useRuntime';
 import type { PhotoScope } from '../../services/device/device';
-import styles from './Home.style';
 
-export function ChooseButton() {
-  const { t } = useTranslation();
+export function useChooser() {
   const { platform } = usePhone().device;
   const choosePicture = useChoosePicture();
   const goalProblem = useGoalProblem();
@@ -25,23 +20,5 @@ export function ChooseButton() {
     setOffersAllPhotos(outcome === 'cancelled' && platform === 'ios');
   }
 
-  return (
-    <>
-      <Button
-        kind="main"
-        label={t('home.choose')}
-        icon={PictureIcon}
-        disabled={disabled}
-        onPress={() => choose('screenshots')}
-        style={styles.choose}
-      />
-      {offersAllPhotos && !disabled && (
-        <Button
-          label={t('home.allPhotos')}
-          icon={AllPhotosIcon}
-          onPress={() => choose('all')}
-        />
-      )}
-    </>
-  );
+  return { choose, disabled, offersAllPhotos };
 }

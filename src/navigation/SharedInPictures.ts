@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { usePhone } from '../../hooks/usePhone';
-import { usePlanGate } from '../../hooks/usePlanGate';
-import { useActions, useOnline } from '../../hooks/useRuntime';
-import { stackOf } from '../../navigation/routes';
-import type { PhotoPick } from '../../services/device/device';
+import { usePhone } from '../hooks/usePhone';
+import { usePlanGate } from '../hooks/usePlanGate';
+import { useActions, useOnline } from '../hooks/useRuntime';
+import { stackOf } from './routes';
+import type { PhotoPick } from '../services/device/device';
 
-/** Lives on Home, which stays mounted under every screen after the welcome. */
-export function useSharedInPictures() {
+/** Takes a picture shared into the app to the reminder, from any screen. */
+export function SharedInPictures() {
   const navigation = useNavigation();
   const { photos } = usePhone().device;
   const { acceptPick } = useActions('draft');
@@ -24,4 +24,5 @@ export function useSharedInPictures() {
   });
 
   useEffect(() => photos.onSharedIn(pick => receive(pick)), [photos]);
+  return null;
 }

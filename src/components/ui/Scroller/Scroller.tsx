@@ -1,0 +1,61 @@
+import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
+import { ScrollView, View } from 'react-native';
+import { MoreBelowIcon } from '../../../assets/icons';
+import layout from '../../../styles/layout';
+import { colors, space } from '../../../styles/theme';
+import { Icon } from '../Icon/Icon';
+import styles from './Scroller.style';
+
+export interface ScrollerProps {
+  /** The content scrolls back to its top whenever this changes. */
+  scrollKey?: string | number;
+}
+
+/** Shows when there is more below, since a cut can look like the end. */
+export function Scroller({
+  scrollKey,
+  children,
+}: PropsWithChildren<ScrollerProps>) {
+  const scrollView = useRef<ScrollView>(null);
+  const lengths = useRef({ viewport: Infinity, content: 0, scrolled: 0 });
+  const [hasMore, setHasMore] = useState(false);
+
+  function measure(changed: Partial<typeof lengths.current>) {
+    lengths.current = { ...lengths.current, ...changed };
+    const { viewport, content, scrolled } = lengths.current;
+    setHasMore(content - scrolled - viewport > space.s);
+  }
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
+
+  return (
+    <View style={styles.area}>
+      <ScrollView
+        ref={scrollView}
+        onLayout={event =>
+          measure({ viewport: event.nativeEvent.layout.height })
+        }
+        onContentSizeChange={(_, content) => measure({ content })}
+        onScroll={event =>
+          measure({ scrolled: event.nativeEvent.contentOffset.y })
+        }
+        scrollEventThrottle={16}
+        contentContainerStyle={layout.grow}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        indicatorStyle="white"
+      >
+        {children}
+      </ScrollView>
+      {hasMore && (
+        <View style={styles.cut}>
+          <View style={styles.sign}>
+            <Icon glyph={MoreBelowIcon} color={colors.violet} size={20} />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
