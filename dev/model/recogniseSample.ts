@@ -1,13 +1,10 @@
-import path from 'node:path';
 import sharp from 'sharp';
 import { SAMPLES, type Sample } from '../samples/catalog';
+import { sampleFile } from '../samples/sampleFile';
 
 const GRID = { width: 39, height: 84 };
 /** In grey levels. Resizing and JPEG stay under it; one changed word does not. */
 const CELL_TOLERANCE = 24;
-
-export const sampleFile = (sample: Sample) =>
-  path.join(__dirname, '../..', sample.image);
 
 /** Two stages, since one steep shrink shifts the cells by the source's size. */
 async function signatureOf(image: Buffer | string) {
