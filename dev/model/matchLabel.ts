@@ -1,8 +1,11 @@
 import type { Box } from '../samples/catalog';
-import { coverage, termsOf } from './terms';
+import { coverage, goalTermsOf, termsOf } from './terms';
 import type { Label } from './textReader';
 
 const MIN_FIT = 0.3;
+const STATUS_BAR = 0.05;
+const TOP_RESULT =
+  /\b(first|top|the) (search )?(result|suggestion)\b|最初の(検索結果|候補)/i;
 
 const NAMED_PLACES: [RegExp, (box: Box) => boolean][] = [
   [/\b(top|upper)\b|上の/i, ([, top]) => top < 0.4],
@@ -11,9 +14,24 @@ const NAMED_PLACES: [RegExp, (box: Box) => boolean][] = [
   [/\bright\b|右/i, ([, , right]) => right > 0.5],
 ];
 
+const isBelow = (label: Label, other: Label) => label.box[1] > other.box[3];
+
+/** A search result repeats the words in the search box above it. */
+function topResult(labels: Label[]) {
+  return labels
+    .filter(({ text, box }) => text.length > 2 && box[1] < 0.25)
+    .flatMap(query =>
+      labels.filter(
+        label =>
+          isBelow(label, query) &&
+          coverage(termsOf(query.text), termsOf(label.text)) >= 0.5,
+      ),
+    )[0];
+}
+
 /** The label that says most of the goal and least else, where the goal puts it. */
-export function matchLabel(goal: string, labels: Label[]): Label | undefined {
-  const wanted = termsOf(goal);
+function bestWorded(goal: string, labels: Label[]) {
+  const wanted = goalTermsOf(goal);
   const places = NAMED_PLACES.filter(([name]) => name.test(goal));
 
   function fitOf({ text, box }: Label) {
@@ -23,8 +41,18 @@ export function matchLabel(goal: string, labels: Label[]): Label | undefined {
     return places.every(([, holds]) => holds(box)) ? wording : wording * 0.6;
   }
 
-  return labels
-    .map(label => ({ label, fit: fitOf(label) }))
-    .filter(({ fit }) => fit >= MIN_FIT)
-    .sort((a, b) => b.fit - a.fit)[0]?.label;
+  const bestFit = Math.max(MIN_FIT, ...labels.map(fitOf));
+  const [first, ...repeats] = labels.filter(label => fitOf(label) === bestFit);
+  // When words repeat, the first is usually a title or what was typed.
+  return first && (repeats.find(label => isBelow(label, first)) ?? first);
+}
+
+export function matchLabel(goal: string, labels: Label[]): Label | undefined {
+  const fromTop = labels
+    .filter(({ box }) => box[3] > STATUS_BAR)
+    .sort((a, b) => a.box[1] - b.box[1]);
+  return (
+    bestWorded(goal, fromTop) ??
+    (TOP_RESULT.test(goal) ? topResult(fromTop) : undefined)
+  );
 }

@@ -10,7 +10,7 @@ import { cannedGuidance, type Guidance } from './cannedGuidance';
 import { readGuidance } from './readGuidance';
 import { recogniseSample } from './recogniseSample';
 import { spotRisk, type Risk } from './spotRisk';
-import { createTextReader } from './textReader';
+import { createTextReader, joinWords } from './textReader';
 import { WORDING } from './wording';
 
 const inPixels = (box: number[], { width, height }: FittedImage) =>
@@ -31,7 +31,7 @@ export function createStandInModel(): VisionModel & { close(): Promise<void> } {
       return [sample, canned];
     }
     const labels = await reader.read(jpeg);
-    const risk = sample ?? spotRisk(labels.map(({ text }) => text).join(' '));
+    const risk = sample ?? spotRisk(joinWords(labels));
     const screen = { labels, caution: risk.caution };
     return [risk, readGuidance(screen, goal, question.language)];
   }

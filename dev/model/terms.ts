@@ -7,13 +7,17 @@ export interface Term {
 // Hiragana is left out: in a goal it is nearly all grammar.
 const WORD = /[a-z]+|\d+|\p{sc=Han}+|[\p{sc=Katakana}ー]{2,}/gu;
 
-const stemsOf = (text: string) =>
-  (
-    text
-      .toLowerCase()
-      .replace(/(?<=[a-z])['’-](?=[a-z])/g, '')
-      .match(WORD) ?? []
-  ).map(word => word.replace(/(?<=[a-z]{3})(ings?|ed|es|e|(?<!s)s)$/, ''));
+const NEW_CLAUSE =
+  / (?=(?:in|on|at|to|from|under|below|above|beside|next to) )/i;
+const JOINERS = /(?<=[a-z])['’-](?=[a-z])/g;
+const ENDING = /(?<=[a-z]{3})(ings?|ed|es|e|(?<!s)s)$/;
+
+/** Accents and voicing marks go too, being too small to read reliably. */
+function stemsOf(text: string) {
+  const bare = text.toLowerCase().normalize('NFKD').replace(/\p{M}/gu, '');
+  const words = bare.replace(JOINERS, '').match(WORD) ?? [];
+  return words.map(word => word.replace(ENDING, ''));
+}
 
 const GRAMMAR = new Set(
   stemsOf(`a an the i my me we you your it this that is are be do can how where
@@ -25,6 +29,7 @@ const GRAMMAR = new Set(
 const DESCRIBING = new Set(
   stemsOf(`button option icon tab section bar box field menu list page screen app
     phone top bottom left right upper lower middle center centre corner side
+    red green blue yellow black white grey gray arrow first
     select choose open go turn make use see find change enter type
     ボタン 画面 開 見 選 変 変更 使 上 下 左 右 右上 右下 左上 左下`),
 );
@@ -53,6 +58,20 @@ function weightOf(stem: string) {
 export const termsOf = (text: string): Term[] =>
   [...new Set(stemsOf(text))].map(stem => ({ stem, weight: weightOf(stem) }));
 
+/** In "Tea under Drinks", the control is named first and the rest only places it. */
+export function goalTermsOf(goal: string): Term[] {
+  const clauses = goal.split(NEW_CLAUSE).map(termsOf);
+  const naming = clauses.findIndex(terms =>
+    terms.some(term => term.weight === 1),
+  );
+  return clauses.flatMap((terms, position) =>
+    terms.map(({ stem, weight }) => ({
+      stem,
+      weight: position > naming ? weight / 2 : weight,
+    })),
+  );
+}
+
 function oneLetterApart(a: string, b: string) {
   const at = [...a].findIndex((letter, index) => letter !== b[index]);
   return [b.slice(at), b.slice(at + 1)].includes(a.slice(at + 1));
@@ -64,7 +83,8 @@ function likeness(a: string, b: string) {
     return 1;
   }
   const [long, short] = a.length >= b.length ? [a, b] : [b, a];
-  const misspelt = /^[a-z]{5}/.test(short) && oneLetterApart(long, short);
+  const misspelt =
+    /^([a-z]{5}|\W{4})/.test(short) && oneLetterApart(long, short);
   const compound = /^([a-z]{5}|\W{2})/.test(short) && long.includes(short);
   if (misspelt || compound) {
     return 0.8;

@@ -1,8 +1,8 @@
 import path from 'node:path';
-import sharp from 'sharp';
 import { createWorker, OEM, PSM, type Word, type Worker } from 'tesseract.js';
 import { plainForm } from '../../contract/text';
 import type { Box } from '../samples/catalog';
+import { inkPages, type InkPage } from './inkPages';
 
 /** Words that stand together on one line, such as a button's. */
 export interface Label {
@@ -10,14 +10,10 @@ export interface Label {
   box: Box;
 }
 
-interface Size {
-  width: number;
-  height: number;
-}
-
-const READING_PIXELS = 2_500_000;
-const MIN_CONFIDENCE = 45;
-const JAPANESE = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/u;
+const MIN_CONFIDENCE = 50;
+const WRITING = /[\p{L}\d&、。・]/u;
+const JAPANESE =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー]{2}|^\d*\p{sc=Han}$/u;
 const SPACE_BESIDE_JAPANESE = / (?=[\u3000-\u9fff])|(?<=[\u3000-\u9fff]) /g;
 
 async function startWorker(language: 'eng' | 'jpn') {
@@ -32,37 +28,21 @@ async function startWorker(language: 'eng' | 'jpn') {
     tessedit_pageseg_mode: PSM.SPARSE_TEXT,
     tessedit_do_invert: '0',
     user_defined_dpi: '300',
+    debug_file: '/dev/null',
   });
   return worker;
 }
 
-/** Dark ink on white, so that dark mode and coloured buttons read alike. */
-async function flatten(image: Buffer) {
-  const source = await sharp(image).metadata();
-  const scale = Math.sqrt(READING_PIXELS / (source.width * source.height));
-  const width = Math.round(source.width * scale);
-  const height = Math.round(source.height * scale);
-  const greyPixels = (picture: Buffer) =>
-    sharp(picture)
-      .resize(width, height, { fit: 'fill' })
-      .greyscale()
-      .raw()
-      .toBuffer();
-
-  const withoutText = await sharp(image)
-    .resize(Math.ceil(width / 6))
-    .png()
-    .toBuffer()
-    .then(small => sharp(small).median(11).toBuffer());
-  const background = await greyPixels(withoutText);
-  const ink = (await greyPixels(image)).map((grey, at) =>
-    Math.max(0, 255 - 1.6 * Math.abs(grey - background.readUInt8(at))),
+export const joinWords = (parts: { text: string }[]) =>
+  plainForm(parts.map(({ text }) => text).join(' ')).replace(
+    SPACE_BESIDE_JAPANESE,
+    '',
   );
-  const png = await sharp(ink, { raw: { width, height, channels: 1 } })
-    .png()
-    .toBuffer();
-  return { png, width, height };
-}
+
+/** An icon is read as a stray symbol, or as a few doubtful letters. */
+const isIcon = ({ text, confidence }: Word) =>
+  !WRITING.test(text) ||
+  (confidence < MIN_CONFIDENCE && /^[!-~]{1,3}$/.test(text));
 
 /** A row of tabs is one line to Tesseract, but several controls to a person. */
 function splitAtGaps(words: Word[]) {
@@ -79,7 +59,10 @@ function splitAtGaps(words: Word[]) {
   return phrases;
 }
 
-function toLabel(words: Word[], { width, height }: Size) {
+const isLegible = (words: Word[]) =>
+  words.some(word => word.confidence >= MIN_CONFIDENCE);
+
+function toLabel(words: Word[], { width, height }: InkPage): Label {
   const edges = (edge: keyof Word['bbox']) =>
     words.map(({ bbox }) => bbox[edge]);
   const box: Box = [
@@ -88,20 +71,17 @@ function toLabel(words: Word[], { width, height }: Size) {
     Math.max(...edges('x1')) / width,
     Math.max(...edges('y1')) / height,
   ];
-  const text = plainForm(words.map(word => word.text).join(' '));
-  const confidence =
-    words.reduce((sum, word) => sum + word.confidence, 0) / words.length;
-  return { text: text.replace(SPACE_BESIDE_JAPANESE, ''), box, confidence };
+  return { text: joinWords(words), box };
 }
 
-async function readWith(worker: Worker, page: Size & { png: Buffer }) {
+async function readWith(worker: Worker, page: InkPage) {
   const { data } = await worker.recognize(page.png, {}, { blocks: true });
   return (data.blocks ?? [])
     .flatMap(block => block.paragraphs)
     .flatMap(paragraph => paragraph.lines)
-    .flatMap(line => splitAtGaps(line.words))
-    .map(words => toLabel(words, page))
-    .filter(label => label.confidence >= MIN_CONFIDENCE);
+    .flatMap(line => splitAtGaps(line.words.filter(word => !isIcon(word))))
+    .filter(isLegible)
+    .map(words => toLabel(words, page));
 }
 
 /** Reads English and Japanese. Its workers start with the first picture. */
@@ -110,13 +90,15 @@ export function createTextReader() {
   return {
     async read(image: Buffer): Promise<Label[]> {
       workers ??= Promise.all([startWorker('eng'), startWorker('jpn')]);
-      const [page, [eng, jpn]] = await Promise.all([flatten(image), workers]);
-      const [english, japanese] = await Promise.all([
-        readWith(eng, page),
-        readWith(jpn, page),
+      const [pages, [eng, jpn]] = await Promise.all([inkPages(image), workers]);
+      const [english, captions, japanese] = await Promise.all([
+        readWith(eng, pages.contrast),
+        readWith(eng, pages.highlights),
+        readWith(jpn, pages.contrast),
       ]);
       return [
         ...english,
+        ...captions,
         ...japanese.filter(({ text }) => JAPANESE.test(text)),
       ];
     },
