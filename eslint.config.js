@@ -31,6 +31,19 @@ module.exports = [
       'no-empty': 'error',
     },
   },
+  {
+    files: ['App.tsx', 'src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+          message: 'A browser draws bare text, but a phone fails on it.',
+        },
+      ],
+    },
+  },
   layer(['index.js', 'App.tsx', 'src/**'], ['server']),
   layer(['src/components/**'], ['server', 'screens']),
   layer(['src/hooks/**'], ['server', 'screens', 'components']),

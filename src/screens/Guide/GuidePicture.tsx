@@ -73,13 +73,13 @@ export function GuidePicture({ guide, step }: { guide: Guide; step?: Step }) {
             image={guide}
             step={step}
             closeUp={picture && { picture, view }}
-          />{' '}
+          />
           <Button
             kind="tile"
             label={t('guide.zoom')}
             icon={ZoomIcon}
             onPress={zoom}
-          />{' '}
+          />
         </View>
       )}
     </View>
