@@ -3,13 +3,26 @@ import { imageName, type PictureRepository } from '../db/pictureRepository';
 import type { Picture } from '../db/records';
 import { newId } from '../utils/newId';
 import { succeeds } from '../utils/succeeds';
-import type { Device } from './device/device';
+import type { Device, Files } from './device/device';
 
 const JPEG_QUALITY = 80;
 const THUMBNAIL_LONG_SIDE = 400;
 
-export type PictureProblem =
-  'pictureUnreadable' | 'pictureTooLarge' | 'pictureTooLong' | 'storageFull';
+type PictureProblem =
+  | 'pickFailed'
+  | 'pictureUnreadable'
+  | 'pictureTooLarge'
+  | 'pictureTooLong'
+  | 'storageFull';
+
+/** The picker and the resizer report a full disk like any other failure. */
+export async function causeOf(
+  problem: PictureProblem,
+  files: Files,
+): Promise<PictureProblem> {
+  const freeBytes = await files.freeBytes().catch(() => Infinity);
+  return freeBytes < LIMITS.imageBytes ? 'storageFull' : problem;
+}
 
 /** Turns a pick into the kept JPEG that is sent and shown, and its thumbnail. */
 export async function preparePicture(
@@ -49,9 +62,7 @@ export async function preparePicture(
     };
   } catch {
     await succeeds(pictures.remove(id));
-    // The resizer reports a bad file and a full disk alike.
-    const freeBytes = await files.freeBytes().catch(() => Infinity);
-    return freeBytes < LIMITS.imageBytes ? 'storageFull' : 'pictureUnreadable';
+    return causeOf('pictureUnreadable', files);
   } finally {
     await Promise.allSettled(temporaryUris.map(uri => files.remove(uri)));
   }

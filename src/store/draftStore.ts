@@ -3,7 +3,7 @@ import type { LibraryEntry } from '../db/libraryRepository';
 import { EMPTY_DRAFT, type Draft, type Goal } from '../db/records';
 import type { Repositories } from '../db/repositories';
 import type { Device, PhotoPick, PhotoScope } from '../services/device/device';
-import { preparePicture } from '../services/preparePicture';
+import { causeOf, preparePicture } from '../services/preparePicture';
 import { succeeds } from '../utils/succeeds';
 import type { DialogStore } from './dialogStore';
 
@@ -97,7 +97,7 @@ export const createDraftStore = (
         const prepared =
           pick.kind === 'picked'
             ? await preparePicture(device, pictures, pick.temporaryUri)
-            : 'pickFailed';
+            : await causeOf('pickFailed', device.files);
         if (typeof prepared === 'string') {
           dialogs.getState().tell(prepared);
           return 'failed';
