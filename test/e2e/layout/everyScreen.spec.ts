@@ -63,7 +63,7 @@ test('the inspection notices each kind of fault', async ({ phone, page }) => {
     .evaluate(it => it.removeAttribute('aria-label'));
   await page.addStyleTag({
     content: `
-      [aria-label="Bigger text"] { max-width: 30px; min-width: 0 !important }
+      [aria-label="Bigger text"] { max-width: 30px !important; min-width: 0 !important }
       [aria-label="Choose screenshot"] div { color: #aaa !important }
       [aria-label="Settings"] { margin-top: -82px !important }`,
   });
