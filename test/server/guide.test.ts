@@ -85,6 +85,11 @@ test('hands the goal and the last guide over as data', async () => {
 
 test.each([
   ['stray spaces and full-width letters', '　Ｗｉ－Ｆｉ \n on ', 'Wi-Fi on'],
+  [
+    'a data address',
+    'data:image/jpeg;base64,AAAA',
+    'data:image/jpeg;base64,AAAA',
+  ],
   ['nothing but spaces', '  ', null],
   ['300 emoji', '😀'.repeat(300), '😀'.repeat(300)],
 ])('takes a goal of %s', async (_name, goal, expected) => {

@@ -1,3 +1,4 @@
+import { request } from 'undici';
 import { z, type ZodType } from 'zod';
 import { planSchema } from '../../../contract/billing';
 import { ApiError } from '../apiError';
@@ -43,17 +44,16 @@ export function createHttpBillingProvider({
     body?: object,
   ) {
     try {
-      const response = await fetch(baseUrl + path, {
+      const response = await request(baseUrl + path, {
         method: body ? 'POST' : 'GET',
         headers,
         body: body && JSON.stringify(body),
-        redirect: 'error',
         signal: AbortSignal.timeout(timeoutMs),
       });
       // Read even a failure to its end, so that the connection is used again.
-      const text = await response.text();
-      if (!response.ok) {
-        throw new BillingStatusError(response.status);
+      const text = await response.body.text();
+      if (response.statusCode >= 300) {
+        throw new BillingStatusError(response.statusCode);
       }
       return schema.parse(JSON.parse(text));
     } catch (cause) {

@@ -4,6 +4,7 @@ import { ApiError } from '../apiError';
 import type { ModelSettings } from '../config';
 import { modelReplySchema } from './modelReply';
 import { unreadableAnswer } from './parseReply';
+import { createPictureCarrier } from './pictureCarrier';
 import { INSTRUCTIONS, questionText } from './prompt';
 import type { VisionModel } from './visionModel';
 
@@ -21,54 +22,56 @@ export function createOpenAiCompatibleModel(
   settings: ModelSettings,
 ): VisionModel {
   const coordinates = settings.MODEL_COORDINATES;
+  const carrier = createPictureCarrier();
   const model = createOpenAICompatible({
     name: 'vision',
     baseURL: settings.MODEL_BASE_URL,
     apiKey: settings.MODEL_API_KEY,
     supportsStructuredOutputs: true,
+    fetch: carrier.fetch,
   }).chatModel(settings.MODEL_NAME);
 
-  return {
-    coordinates,
-    pixelBudget: settings.MODEL_MAX_PIXELS,
-    async read(image, question, signal) {
-      const { text, finishReason } = await generateText({
+  const complete = (jpeg: Buffer, text: string, abortSignal: AbortSignal) =>
+    carrier.withTicket(jpeg, ticket =>
+      generateText({
         model,
         system: INSTRUCTIONS,
         messages: [
           {
             role: 'user',
             content: [
-              {
-                type: 'image',
-                // Given bytes, the library would encode them one at a time.
-                image: image.jpeg.toString('base64'),
-                mediaType: 'image/jpeg',
-              },
-              {
-                type: 'text',
-                text: questionText(question, coordinates, image),
-              },
+              { type: 'file', data: ticket, mediaType: 'image/jpeg' },
+              { type: 'text', text },
             ],
           },
         ],
         output: structuredText,
         maxOutputTokens: MAX_OUTPUT_TOKENS,
         maxRetries: 1,
-        abortSignal: signal,
-      }).catch((cause: unknown) => {
-        signal.throwIfAborted();
-        // Whatever the status: the app would read a 429 as its own limit.
-        throw new ApiError(
-          'unavailable',
-          'The AI model is unavailable. Try again.',
-          { cause: RetryError.isInstance(cause) ? cause.lastError : cause },
-        );
-      });
-      if (finishReason !== 'stop') {
-        throw unreadableAnswer(text);
+        abortSignal,
+      }),
+    );
+
+  return {
+    coordinates,
+    pixelBudget: settings.MODEL_MAX_PIXELS,
+    async read(image, question, signal) {
+      const words = questionText(question, coordinates, image);
+      const reply = await complete(image.jpeg, words, signal).catch(
+        (cause: unknown) => {
+          signal.throwIfAborted();
+          // Whatever the status: the app would read a 429 as its own limit.
+          throw new ApiError(
+            'unavailable',
+            'The AI model is unavailable. Try again.',
+            { cause: RetryError.isInstance(cause) ? cause.lastError : cause },
+          );
+        },
+      );
+      if (reply.finishReason !== 'stop') {
+        throw unreadableAnswer(reply.text);
       }
-      return text;
+      return reply.text;
     },
   };
 }

@@ -17,9 +17,9 @@ type LoggedError = {
 };
 
 /**
- * Errors quote their input: the model client's hold the whole picture, and a
- * parser's message holds the text. So only their kind and place are logged,
- * and no message but our own.
+ * Errors quote their input: the model client's hold the goal, and a parser's
+ * message holds the answer. So only their kind and place are logged, and no
+ * message but our own.
  */
 function describeError(thrown: unknown): LoggedError {
   const error: Partial<Error & LoggedError> = Object(thrown);
