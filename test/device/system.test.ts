@@ -15,6 +15,14 @@ it('reads and removes more keys than one SQL query takes', async () => {
   expect(await storage.getAllKeys()).toEqual(['settings']);
 });
 
+it('keeps the records out of iCloud', () => {
+  const { native, root } = startPhone('ios');
+  expect(native.RNFSManager.mkdir).toHaveBeenCalledWith(
+    `${root}/Library/Application Support/async-storage`,
+    { NSURLIsExcludedFromBackupKey: true },
+  );
+});
+
 it('is offline only when the phone says so, and calls no outside address', async () => {
   const fetch = jest
     .spyOn(global, 'fetch')

@@ -13,14 +13,14 @@ import { secureRandomBytes } from './secureRandom';
 import { onSharedIn } from './sharedIn';
 import { shareImage } from './shareImage';
 import { createSpeech } from './speech';
-import { storage } from './storage';
+import { createStorage } from './storage';
 
 export function createPhoneDevice(): Device {
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     preferredLocales: () => getLocales().map(locale => locale.languageTag),
     textMultiplier: 1,
-    storage,
+    storage: createStorage(),
     files,
     photos: { requestAccess, openAccessSettings, pick: pickPhoto, onSharedIn },
     imaging,

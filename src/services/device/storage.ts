@@ -1,4 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import * as fs from 'react-native-fs';
+import { succeeds } from '../../utils/succeeds';
 import type { KeyValueStorage } from './device';
 
 /** Each key is one SQL variable, and before Android 12 a query takes 999. */
@@ -15,17 +18,31 @@ function inBatches<Result>(
   return Promise.all(calls);
 }
 
-/** The default store, unlike a named one, is reliably kept out of iCloud. */
-export const storage: KeyValueStorage = {
-  setMany: AsyncStorage.setMany,
-  getAllKeys: AsyncStorage.getAllKeys,
+/** The library's own attempt at this may fail unnoticed. */
+function keepOutOfICloud() {
+  const folder = `${fs.LibraryDirectoryPath}/Application Support/async-storage`;
+  succeeds(fs.mkdir(folder, { NSURLIsExcludedFromBackupKey: true }));
+}
 
-  async getMany(keys) {
-    const batches = await inBatches(keys, AsyncStorage.getMany);
-    return Object.fromEntries(batches.flatMap(batch => Object.entries(batch)));
-  },
+/** A named store is SQLite. On iOS the default one is a file, rewritten whole at each save. */
+export function createStorage(): KeyValueStorage {
+  const store = createAsyncStorage('kokomaru');
+  if (Platform.OS === 'ios') {
+    keepOutOfICloud();
+  }
+  return {
+    setMany: store.setMany,
+    getAllKeys: store.getAllKeys,
 
-  async removeMany(keys) {
-    await inBatches(keys, AsyncStorage.removeMany);
-  },
-};
+    async getMany(keys) {
+      const batches = await inBatches(keys, store.getMany);
+      return Object.fromEntries(
+        batches.flatMap(batch => Object.entries(batch)),
+      );
+    },
+
+    async removeMany(keys) {
+      await inBatches(keys, store.removeMany);
+    },
+  };
+}

@@ -12,6 +12,7 @@ export function nativeFileSystem(os, root) {
     os === 'ios'
       ? {
           RNFSDocumentDirectoryPath: folder('Documents'),
+          RNFSLibraryDirectoryPath: folder('Library'),
           RNFSCachesDirectoryPath: folder('Library/Caches'),
           RNFSTemporaryDirectoryPath: folder('tmp/'),
         }

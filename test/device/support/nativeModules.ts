@@ -64,12 +64,12 @@ function nativeStorage() {
     return keys;
   };
   return {
-    legacy_multiGet: async keys =>
-      asVariables(keys).map(key => [key, rows.get(key) ?? null]),
-    legacy_multiSet: async pairs =>
-      pairs.forEach(([key, value]) => rows.set(key, value)),
-    legacy_multiRemove: async keys =>
+    getValues: async (_store, keys) =>
+      asVariables(keys).map(key => ({ key, value: rows.get(key) ?? null })),
+    setValues: async (_store, entries) =>
+      entries.forEach(({ key, value }) => rows.set(key, value)),
+    removeValues: async (_store, keys) =>
       asVariables(keys).forEach(key => rows.delete(key)),
-    legacy_getAllKeys: async () => [...rows.keys()],
+    getKeys: async () => [...rows.keys()],
   };
 }
