@@ -7,5 +7,6 @@ import { createRequiredContext } from './createRequiredContext';
 export const [PhoneContext, usePhone] = createRequiredContext<{
   device: Device;
   locale: Locale;
+  textScale: number;
   isDeliberateTap: TapGuard;
 }>('Phone');

@@ -23,7 +23,9 @@ export const createBrowserDevice = ({
 }: Controls): Device => ({
   platform: PHONE_MODELS[phone].platform,
   preferredLocales: () => [LOCALES[language]],
-  textMultiplier: textSize / 100,
+  textScale: () => textSize / 100,
+  // The panel relaunches the app instead.
+  onTextScaleChange: () => () => {},
   storage,
   files,
   photos,

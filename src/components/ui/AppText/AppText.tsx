@@ -10,14 +10,15 @@ interface Props extends TextProps {
 }
 
 export function AppText({ preset = 'body', quiet, style, ...props }: Props) {
-  const { font, maxFontSizeMultiplier } = useTextStyle(preset);
+  const scaledFont = useTextStyle(preset);
   const surface = surfaces[useContext(SurfaceContext)];
   const color = quiet ? surface.quiet : surface.text;
   return (
     <Text
       lineBreakStrategyIOS="standard"
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[font, { color }, style]}
+      // Or the phone's text size would apply twice.
+      allowFontScaling={false}
+      style={[scaledFont, { color }, style]}
       {...props}
     />
   );

@@ -11,20 +11,19 @@ const LINE_HEIGHT = 1.28;
 /** Words that are part of a picture keep their size, as a picture does. */
 export const PartOfPictureContext = createContext(false);
 
+/**
+ * Follows the phone's text size. It is applied here and not natively, because
+ * Android scales line heights out of step with their letters.
+ */
 export function useTextStyle(preset: TextPreset) {
   const { fontSize: baseSize, fontWeight } = textPresets[preset];
-  const maxFontSizeMultiplier = useContext(PartOfPictureContext)
-    ? 1
-    : LARGEST_FONT_SIZE / baseSize;
-  const fontSize =
-    baseSize *
-    Math.min(usePhone().device.textMultiplier, maxFontSizeMultiplier);
+  const { textScale } = usePhone();
+  const fontSize = useContext(PartOfPictureContext)
+    ? baseSize
+    : Math.min(baseSize * textScale, LARGEST_FONT_SIZE);
   return {
-    maxFontSizeMultiplier,
-    font: {
-      fontSize,
-      fontWeight,
-      lineHeight: Math.round(fontSize * LINE_HEIGHT),
-    },
+    fontSize,
+    fontWeight,
+    lineHeight: Math.round(fontSize * LINE_HEIGHT),
   };
 }

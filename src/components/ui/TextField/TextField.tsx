@@ -13,7 +13,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 }
 
 export function TextField({ label, problem, fillsHeight, ...props }: Props) {
-  const { font, maxFontSizeMultiplier } = useTextStyle('body');
+  const scaledFont = useTextStyle('body');
   return (
     <>
       <AppText preset="heading">{label}</AppText>
@@ -28,9 +28,10 @@ export function TextField({ label, problem, fillsHeight, ...props }: Props) {
           multiline
           aria-label={label}
           scrollEnabled={fillsHeight ?? false}
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          // Or the phone's text size would apply twice.
+          allowFontScaling={false}
           placeholderTextColor={colors.quietInk}
-          style={[font, styles.words, styles.input]}
+          style={[scaledFont, styles.words, styles.input]}
           {...props}
         />
       </View>
