@@ -6,6 +6,7 @@ import {
 } from '../../contract/billing';
 import {
   answerSchema,
+  cautionSchema,
   goalTextSchema,
   languageSchema,
 } from '../../contract/guide';
@@ -74,6 +75,8 @@ export const draftSchema = z.object({
   goalText: z.string(),
   continuedGoalId: z.uuid().nullable(),
   picture: pictureSchema.nullable(),
+  /** What a failed ask found in this picture. */
+  caution: cautionSchema.nullable(),
   waitingFor: z.enum(['photo_access', 'answer']).nullable(),
 });
 
@@ -106,5 +109,6 @@ export const EMPTY_DRAFT: Draft = {
   goalText: '',
   continuedGoalId: null,
   picture: null,
+  caution: null,
   waitingFor: null,
 };

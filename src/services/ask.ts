@@ -24,17 +24,18 @@ async function buildForm(files: Files, picture: Picture, question: Question) {
   return form;
 }
 
-/** A caution from the first try stands even if the second overlooks it. */
-function keepCaution(result: AskResult, caution: Caution): AskResult {
+/** A caution from an earlier try stands even if this one overlooks it. */
+function withCaution(result: AskResult, caution?: Caution | null): AskResult {
+  if (!caution?.flag) {
+    return result;
+  }
+  const wasFake = caution.reason === 'fake_warning';
   if ('failure' in result) {
-    return result.caution?.flag ? result : { ...result, caution };
+    return result.caution?.flag && !wasFake ? result : { ...result, caution };
   }
   const { answer } = result;
   // The server keeps steps out of a fake warning only when it is told of one.
-  if (
-    caution.reason === 'fake_warning' &&
-    answer.caution.reason !== 'fake_warning'
-  ) {
+  if (wasFake && answer.caution.reason !== 'fake_warning') {
     return { failure: 'unreadable_answer', caution };
   }
   return answer.caution.flag ? result : { answer: { ...answer, caution } };
@@ -46,6 +47,7 @@ export async function ask(
   picture: Picture,
   question: Question,
   signal: AbortSignal,
+  earlierCaution: Caution | null,
 ): Promise<AskResult> {
   async function attempt(): Promise<AskResult> {
     try {
@@ -60,8 +62,10 @@ export async function ask(
 
   const first = await attempt();
   if ('answer' in first || first.failure !== 'unreadable_answer') {
-    return first;
+    return withCaution(first, earlierCaution);
   }
-  const second = await attempt();
-  return first.caution?.flag ? keepCaution(second, first.caution) : second;
+  return withCaution(
+    withCaution(await attempt(), first.caution),
+    earlierCaution,
+  );
 }

@@ -5,7 +5,7 @@ import type { LibraryEntry } from '../db/libraryRepository';
 export const cautionAdvice = (t: TFunction, { reason }: Caution) =>
   t(`caution.advice.${reason ?? 'other'}`);
 
-export const spokenCaution = (t: TFunction, caution?: Caution) =>
+export const spokenCaution = (t: TFunction, caution: Caution | null) =>
   caution?.flag ? `${t('caution.title')}\n${cautionAdvice(t, caution)}` : null;
 
 /** What is written, and said, at one step of a guide. */

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { createStore } from 'zustand';
-import type { Answer, Caution, Language } from '../../contract/guide';
+import type { Answer, Language } from '../../contract/guide';
 import { tidySpaces } from '../../contract/text';
 import type { LibraryRepository } from '../db/libraryRepository';
 import type { Draft, Goal, Picture } from '../db/records';
@@ -23,7 +23,6 @@ const GIVE_UP_AFTER_MS = 60_000;
 export interface FailedAsk {
   phase: 'failed';
   failure: AskFailure['failure'] | 'interrupted';
-  caution?: Caution;
 }
 
 type AskProgress =
@@ -107,17 +106,26 @@ export function createAskStore(dependencies: Dependencies) {
       platform: device.platform,
     };
     const { files } = device;
-    const result = await ask({ api, files }, picture, question, signal);
+    const result = await ask(
+      { api, files },
+      picture,
+      question,
+      signal,
+      sent.caution,
+    );
     if ('answer' in result) {
       await saveAndOpen(picture, result.answer, goalText, continued?.goal);
       return { phase: 'answered' };
+    }
+    if (result.caution) {
+      draft.getState().keepCaution(picture.id, result.caution);
     }
     if (isRefusal(result.failure)) {
       plan.getState().forget();
       return { phase: 'refused' };
     }
     const failure = signal.aborted ? 'timed_out' : result.failure;
-    return { phase: 'failed', ...result, failure };
+    return { phase: 'failed', failure };
   }
 
   return createStore<AskState>((set, get) => ({

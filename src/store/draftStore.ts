@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import type { Caution } from '../../contract/guide';
 import type { LibraryEntry } from '../db/libraryRepository';
 import { EMPTY_DRAFT, type Draft, type Goal } from '../db/records';
 import type { Repositories } from '../db/repositories';
@@ -18,6 +19,7 @@ interface DraftState {
   /** Empties the goal box, if it only holds this goal for continuing. */
   releaseGoal(goalId: string): void;
   waitFor(waitingFor: Draft['waitingFor']): void;
+  keepCaution(pictureId: string, caution: Caution): void;
   pickPicture(scope: PhotoScope): Promise<PickOutcome>;
   acceptPick(pick: PhotoPick): Promise<PickOutcome>;
   findEarlierGuides(): Promise<void>;
@@ -49,7 +51,7 @@ export const createDraftStore = (
 
     function replacePicture(picture: Draft['picture']) {
       const replaced = get().draft.picture;
-      change({ picture, waitingFor: null });
+      change({ picture, caution: null, waitingFor: null });
       if (replaced) {
         succeeds(pictures.remove(replaced.id));
       }
@@ -76,6 +78,12 @@ export const createDraftStore = (
       },
 
       waitFor: waitingFor => change({ waitingFor }),
+
+      keepCaution(pictureId, caution) {
+        if (get().draft.picture?.id === pictureId) {
+          change({ caution });
+        }
+      },
 
       async pickPicture(scope) {
         if (picking) {

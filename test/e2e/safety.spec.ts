@@ -1,5 +1,13 @@
+import { RECORD_KEYS } from '../../src/db/recordKeys';
 import { modelReply, modelStep } from '../support/modelReply';
-import { centreOf, getGuide, sees, send, shown } from './support/journeys';
+import {
+  centreOf,
+  getGuide,
+  relaunchOnceSaved,
+  sees,
+  send,
+  shown,
+} from './support/journeys';
 import { expect, test } from './support/test';
 
 const FAKE_ADVICE =
@@ -69,6 +77,29 @@ test('a malformed step list keeps its caution, above Retry', async ({
   await sees(phone, "Couldn't read that screen.");
   await isAbove(shown(phone, FAKE_ADVICE), phone.button('Retry'));
   await expect.poll(phone.spoken).toEqual([`Caution\n${FAKE_ADVICE}`]);
+});
+
+test('a fake warning is remembered through a kill and a Retry that overlooks it', async ({
+  phone,
+}) => {
+  await phone.launch();
+  await modelSays(phone, { caution: FAKE_WARNING, steps: 'none' }, 2);
+  await send(phone, 'virus-en');
+  await relaunchOnceSaved(phone, RECORD_KEYS.draft, {
+    caution: { flag: true },
+  });
+  await sees(phone, FAKE_ADVICE);
+
+  await modelSays(phone, { steps: [modelStep({ text: 'Tap Remove.' })] });
+  await phone.tap('Retry');
+  await sees(phone, "Couldn't read that screen.");
+  await sees(phone, FAKE_ADVICE);
+
+  await phone.tap('Choose another');
+  await phone.pickSample('settings-en');
+  await phone.tap('Send');
+  await sees(phone, 'Step 1 of 1');
+  await expect(shown(phone, FAKE_ADVICE)).toBeHidden();
 });
 
 test('a caution from the first try outlives a second try that overlooks it', async ({

@@ -28,7 +28,7 @@ export function Working() {
   }, [navigation, phase]);
 
   if (phase === 'failed') {
-    return <AskFailed {...progress} picture={picture} />;
+    return <AskFailed {...progress} />;
   }
   return (
     <Screen

@@ -10,7 +10,7 @@ import { Icon } from '../Icon/Icon';
 import styles from './CautionBanner.style';
 
 /** Carries only our own advice: the model's words can be swayed by the screen. */
-export function CautionBanner({ caution }: { caution?: Caution }) {
+export function CautionBanner({ caution }: { caution: Caution | null }) {
   const { t } = useTranslation();
   if (!caution?.flag) {
     return null;
