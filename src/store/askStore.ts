@@ -64,7 +64,7 @@ export function createAskStore(dependencies: Dependencies) {
       );
   }
 
-  async function saveAndOpen(
+  async function save(
     picture: Picture,
     answer: Answer,
     text: string | null,
@@ -86,9 +86,11 @@ export function createAskStore(dependencies: Dependencies) {
       memo: '',
       createdAt,
     };
-    const saved = await succeeds(library.addGuide(guide, goal));
-    dependencies.guide.getState().open({ guide, goal, saved });
-    draft.getState().clear();
+    return {
+      guide,
+      goal,
+      saved: await succeeds(library.addGuide(guide, goal)),
+    };
   }
 
   async function run(
@@ -114,7 +116,18 @@ export function createAskStore(dependencies: Dependencies) {
       sent.caution,
     );
     if ('answer' in result) {
-      await saveAndOpen(picture, result.answer, goalText, continued?.goal);
+      const entry = await save(
+        picture,
+        result.answer,
+        goalText,
+        continued?.goal,
+      );
+      // After a Cancel that came too late, the guide waits on Home.
+      if (underWay?.signal === signal) {
+        dependencies.guide.getState().open(entry);
+        device.haptic(entry.guide.caution.flag ? 'cautioned' : 'succeeded');
+      }
+      draft.getState().clear();
       return { phase: 'answered' };
     }
     if (result.caution) {
