@@ -1,9 +1,11 @@
 import sharp from 'sharp';
 import { sampleById } from '../../dev/samples/catalog';
+import { RECORD_KEYS } from '../../src/db/recordKeys';
 import { blankImage } from '../support/askForm';
 import {
   getGuide,
   goalBox,
+  relaunchOnceSaved,
   savedGuides,
   sees,
   seesGuide,
@@ -147,6 +149,21 @@ test('only the first reminder names the AI provider, and Back discards the pick'
   await expect(providerNote).toBeHidden();
   await phone.tap('Back');
   await expect.poll(phone.keptFiles).toHaveLength(2);
+});
+
+test('a picture shared in over an open guide continues its goal', async ({
+  phone,
+}) => {
+  await phone.launch({ phone: 'android' });
+  await getGuide(phone, 'settings-en', 'I want bigger text');
+  await relaunchOnceSaved(phone, RECORD_KEYS.draft, { picture: null });
+  await seesGuide(phone);
+  await phone.shareIn('display-en');
+  await sees(phone, 'Your question: I want bigger text');
+  await phone.tap('Send');
+  await sees(phone, 'Slide your finger right');
+  const [second, first] = await savedGuides(phone);
+  expect(second.goalId).toBe(first.goalId);
 });
 
 test('a picture shared into the app obeys the plan and offline rules', async ({

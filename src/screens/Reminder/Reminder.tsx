@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ClockIcon, LockIcon } from '../../assets/icons';
+import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
 import { Note } from '../../components/ui/Note/Note';
 import { OfflineNote } from '../../components/ui/OfflineNote/OfflineNote';
@@ -9,6 +10,8 @@ import { useBackBar } from '../../hooks/useBackBar';
 import { useChoosePicture } from '../../hooks/useChoosePicture';
 import { useGoalProblem } from '../../hooks/useGoalProblem';
 import { useAppStore, useOnline } from '../../hooks/useRuntime';
+import layout from '../../styles/layout';
+import { excerpt } from '../../utils/excerpt';
 import { PickerTapShield } from './PickerTapShield';
 import { useChosenPicture } from './useChosenPicture';
 
@@ -16,6 +19,7 @@ export function Reminder() {
   const { t } = useTranslation();
   const { picture, send, openSavedGuide } = useChosenPicture();
   const choosePicture = useChoosePicture();
+  const goal = excerpt(useAppStore('draft', it => it.draft.goalText));
   const goalProblem = useGoalProblem();
   const online = useOnline();
   const noteSeen = useAppStore('settings', it => it.settings.providerNoteSeen);
@@ -63,6 +67,11 @@ export function Reminder() {
             detail={noteSeen ? undefined : t('reminder.providerNote')}
           />
         )}
+        {goal ? (
+          <AppText style={layout.centredText}>
+            {t('reminder.goal', { goal })}
+          </AppText>
+        ) : null}
         <PicturePreview picture={picture} />
       </Screen>
       <PickerTapShield key={picture?.id} />
