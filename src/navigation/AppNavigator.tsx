@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useRuntime } from '../hooks/useRuntime';
+import { useSystemBack } from '../hooks/useSystemBack';
 import { Guide } from '../screens/Guide/Guide';
 import { Home } from '../screens/Home/Home';
 import { Memo } from '../screens/Memo/Memo';
@@ -32,6 +33,7 @@ export function AppNavigator() {
   const { stores } = useRuntime();
   const [firstRoutes, setFirstRoutes] = useState(() => resumedRoutes(stores));
   const animation = useReducedMotion() ? 'none' : 'ios_from_right';
+  useSystemBack();
 
   /** Or the next launch would reopen the very screen that crashed. */
   function forgetPlace() {

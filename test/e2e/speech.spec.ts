@@ -46,6 +46,7 @@ test('a running screen reader is given each step instead', async ({
   await expect
     .poll(phone.announced)
     .toEqual([
+      'Looking at your screen…',
       expect.stringContaining('Type your reply'),
       expect.stringContaining('Tap the green'),
     ]);

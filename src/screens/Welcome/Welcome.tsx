@@ -8,6 +8,7 @@ import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
+import { useSystemBack } from '../../hooks/useSystemBack';
 import { stackOf } from '../../navigation/routes';
 import layout from '../../styles/layout';
 import { IntroPage } from './IntroPage';
@@ -22,6 +23,8 @@ export function Welcome() {
   const { change } = useActions('settings');
   const entitlement = useAppStore('plan', state => state.entitlement);
   const [page, setPage] = useState(1);
+  const turnBack = () => setPage(page - 1);
+  useSystemBack(turnBack, page > 1);
 
   function finish() {
     change({ onboardingDone: true });
@@ -51,7 +54,7 @@ export function Welcome() {
             <Button
               label={t('common.back')}
               icon={BackIcon}
-              onPress={() => setPage(page - 1)}
+              onPress={turnBack}
               style={layout.grow}
             />
           )}

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
-import { usePhone } from '../../../hooks/usePhone';
+import { Keyboard, View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useSystemBack } from '../../../hooks/useSystemBack';
 import { useActions } from '../../../hooks/useRuntime';
 import { useSafeAreaPadding } from '../../../hooks/useSafeAreaPadding';
 import type { Dialog } from '../../../store/dialogStore';
@@ -15,7 +16,6 @@ import styles from './DialogBox.style';
 
 export function DialogBox({ dialog }: { dialog: Dialog }) {
   const { t } = useTranslation();
-  const { screenReader } = usePhone().device;
   const { close } = useActions('dialogs');
   const { title, body, decline, confirm } =
     dialog.kind === 'question'
@@ -26,15 +26,9 @@ export function DialogBox({ dialog }: { dialog: Dialog }) {
           confirm: null,
         };
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    screenReader.announce(title);
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close(false);
-      return true;
-    });
-    return () => back.remove();
-  }, [close, screenReader, title]);
+  useEffect(() => Keyboard.dismiss(), []);
+  useAnnouncement(title);
+  useSystemBack(() => close(false));
 
   return (
     <View

@@ -17,7 +17,7 @@ interface Props {
 
 export function LinkCard({ label, detail, leading, onPress }: Props) {
   return (
-    <Tappable label={label} onPress={onPress}>
+    <Tappable label={label} accessibilityHint={detail} onPress={onPress}>
       <Card style={layout.row}>
         {leading}
         <View style={layout.fill}>

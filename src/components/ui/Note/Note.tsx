@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { InfoIcon, ProblemIcon, type Glyph } from '../../../assets/icons';
-import { usePhone } from '../../../hooks/usePhone';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import layout from '../../../styles/layout';
 import { colors } from '../../../styles/theme';
 import { AppText } from '../AppText/AppText';
@@ -18,12 +18,7 @@ interface Props {
 }
 
 export function Note({ text, detail, icon, isProblem, children }: Props) {
-  const { screenReader } = usePhone().device;
-  useEffect(() => {
-    if (isProblem) {
-      screenReader.announce(text);
-    }
-  }, [isProblem, screenReader, text]);
+  useAnnouncement(isProblem ? text : undefined);
 
   return (
     <Card>

@@ -18,7 +18,12 @@ const SPRING = { duration: 160, dampingRatio: 0.7 };
 
 export interface TappableProps extends Pick<
   PressableProps,
-  'role' | 'aria-checked' | 'disabled' | 'onLongPress' | 'delayLongPress'
+  | 'role'
+  | 'accessibilityHint'
+  | 'aria-checked'
+  | 'disabled'
+  | 'onLongPress'
+  | 'delayLongPress'
 > {
   /** What a screen reader calls it. */
   label: string;
@@ -36,9 +41,9 @@ export function Tappable({ label, onPress, style, ...props }: TappableProps) {
   }));
 
   function handlePress({ nativeEvent }: GestureResponderEvent) {
-    // A keyboard or screen reader presses without a place.
-    const { pageX: x = 0, pageY: y = 0 } = nativeEvent;
-    if (isDeliberateTap({ x, y }, Date.now())) {
+    // A keyboard or screen reader presses without a place or time.
+    const { pageX: x = 0, pageY: y = 0, timestamp = Date.now() } = nativeEvent;
+    if (isDeliberateTap({ x, y }, timestamp)) {
       device.haptic('pressed');
       onPress();
     }

@@ -1,4 +1,5 @@
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { colors } from '../../../styles/theme';
 import { AppText } from '../AppText/AppText';
 import { useTextStyle } from '../AppText/useTextStyle';
@@ -14,6 +15,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 
 export function TextField({ label, problem, fillsHeight, ...props }: Props) {
   const scaledFont = useTextStyle('body');
+  useAnnouncement(problem);
   return (
     <>
       <AppText preset="heading">{label}</AppText>
@@ -36,7 +38,7 @@ export function TextField({ label, problem, fillsHeight, ...props }: Props) {
         />
       </View>
       {problem ? (
-        <AppText role="alert" preset="smallLabel" style={styles.problem}>
+        <AppText preset="smallLabel" style={styles.problem}>
           {problem}
         </AppText>
       ) : null}

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import layout from '../../../styles/layout';
 import { colors } from '../../../styles/theme';
 import { AppText } from '../AppText/AppText';
@@ -10,8 +11,9 @@ export function WaitingCard({
   text,
   children,
 }: PropsWithChildren<{ text: string }>) {
+  useAnnouncement(text);
   return (
-    <Card aria-live="polite" style={styles.card}>
+    <Card style={styles.card}>
       <ActivityIndicator aria-hidden size="large" color={colors.brightViolet} />
       <AppText preset="heading" style={layout.centredText}>
         {text}

@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+import { usePhone } from './usePhone';
+
+const OFF_SCREEN = { x: -1000, y: -1000 };
+
+/**
+ * Takes Android's Back, and counts a double press once. Without `onBack`, a
+ * deliberate press goes on to the navigator.
+ */
+export function useSystemBack(onBack?: () => void, enabled = true) {
+  const { isDeliberateTap } = usePhone();
+
+  const isHandled = useEffectEvent(() => {
+    if (!isDeliberateTap(OFF_SCREEN, Date.now())) {
+      return true;
+    }
+    onBack?.();
+    return onBack !== undefined;
+  });
+
+  useEffect(() => {
+    if (enabled) {
+      const back = BackHandler.addEventListener('hardwareBackPress', () =>
+        isHandled(),
+      );
+      return () => back.remove();
+    }
+  }, [enabled]);
+}
