@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DialogLayer } from './src/components/ui/DialogLayer/DialogLayer';
+import { WaitNotice } from './src/components/ui/WaitNotice/WaitNotice';
 import { useLaunch } from './src/hooks/useLaunch';
 import { PhoneContext } from './src/hooks/usePhone';
 import { RuntimeContext } from './src/hooks/useRuntime';
@@ -42,6 +43,7 @@ export default function App(inputs: RuntimeInputs) {
             <RuntimeContext value={runtime}>
               <DialogLayer>
                 <AppNavigator />
+                <WaitNotice />
               </DialogLayer>
             </RuntimeContext>
           )}

@@ -7,11 +7,11 @@ import { useActions } from './useRuntime';
 /** Opens the photo library, then the screen that the outcome calls for. */
 export function useChoosePicture() {
   const navigation = useNavigation();
-  const mayAsk = usePlanGate();
+  const ensurePlan = usePlanGate();
   const { pickPicture } = useActions('draft');
 
   return async (scope: PhotoScope = 'screenshots') => {
-    const outcome = (await mayAsk()) ? await pickPicture(scope) : null;
+    const outcome = (await ensurePlan()) ? await pickPicture(scope) : null;
     if (outcome === 'ready') {
       navigation.dispatch(stackOf('Home', 'Reminder'));
     } else if (outcome === 'denied') {

@@ -9,6 +9,9 @@ export function usePlanGate() {
 
   return async () => {
     const access = await checkAccess();
+    if (!navigation.isFocused()) {
+      return false;
+    }
     if (access === 'needs_plan') {
       navigation.navigate('Plan');
     } else if (access === 'unknown') {

@@ -14,6 +14,7 @@ interface DraftState {
   draft: Draft;
   /** Guides already made from the draft's picture. */
   earlierGuides: LibraryEntry[];
+  picking: boolean;
   typeGoal(goalText: string): void;
   continueGoal(goal: Goal): void;
   /** Empties the goal box, if it only holds this goal for continuing. */
@@ -21,6 +22,7 @@ interface DraftState {
   waitFor(waitingFor: Draft['waitingFor']): void;
   keepCaution(pictureId: string, caution: Caution): void;
   pickPicture(scope: PhotoScope): Promise<PickOutcome>;
+  stopPicking(): void;
   acceptPick(pick: PhotoPick): Promise<PickOutcome>;
   findEarlierGuides(): Promise<void>;
   discardPicture(): void;
@@ -40,7 +42,6 @@ export const createDraftStore = (
 ) =>
   createStore<DraftState>((set, get) => {
     const { library, pictures } = repositories;
-    let picking = false;
 
     /** A draft that cannot be saved still works until the app is closed. */
     function change(changes: Partial<Draft>) {
@@ -65,6 +66,7 @@ export const createDraftStore = (
     return {
       draft: saved ?? EMPTY_DRAFT,
       earlierGuides: [],
+      picking: false,
 
       typeGoal: goalText => change({ goalText, continuedGoalId: null }),
 
@@ -86,17 +88,19 @@ export const createDraftStore = (
       },
 
       async pickPicture(scope) {
-        if (picking) {
+        if (get().picking) {
           return 'busy';
         }
-        picking = true;
+        set({ picking: true });
         const pick = await openPicker(scope).catch((): PhotoPick => ({
           kind: 'failed',
         }));
         const outcome = await get().acceptPick(pick);
-        picking = false;
+        get().stopPicking();
         return outcome;
       },
+
+      stopPicking: () => set({ picking: false }),
 
       async acceptPick(pick) {
         if (pick.kind === 'cancelled' || pick.kind === 'denied') {

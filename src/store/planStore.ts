@@ -20,6 +20,8 @@ import { succeeds } from '../utils/succeeds';
 interface PlanState {
   /** Null while unknown, which is not the same as having no plan. */
   entitlement: CachedEntitlement | null;
+  /** She is waiting for the server's word. */
+  checking: boolean;
   accept(entitlement: Entitlement): void;
   /** The server has refused an ask, so whatever is cached is wrong. */
   forget(): void;
@@ -69,6 +71,7 @@ export const createPlanStore = (
 
     return {
       entitlement: saved,
+      checking: false,
 
       accept(entitlement) {
         answersAccepted += 1;
@@ -90,7 +93,9 @@ export const createPlanStore = (
 
       async checkAccess() {
         if (cachedAccess() === 'unknown') {
+          set({ checking: true });
           await learnFrom(api.getEntitlement);
+          set({ checking: false });
         }
         return cachedAccess();
       },

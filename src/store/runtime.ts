@@ -93,6 +93,8 @@ export async function createRuntime(
         stores.connection.setState({ online }),
       ),
       device.onForeground(plan.getState().refresh),
+      // Android's picker is another app, whose answer can be lost on the way back.
+      device.onForeground(draft.getState().stopPicking),
     ];
     plan.getState().refresh();
     return () => {

@@ -9,7 +9,7 @@ import { sameWording } from '../../services/goals';
 /** The picture waiting to be sent, and what can be done with it. */
 export function useChosenPicture() {
   const navigation = useNavigation();
-  const mayAsk = usePlanGate();
+  const ensurePlan = usePlanGate();
   const picture = useAppStore('draft', state => state.draft.picture);
   const savedGuide = useAppStore('draft', ({ draft, earlierGuides }) =>
     earlierGuides.find(
@@ -32,7 +32,7 @@ export function useChosenPicture() {
   }, [isSpent, navigation]);
 
   async function send() {
-    if (await mayAsk()) {
+    if (await ensurePlan()) {
       ask.send();
       navigation.navigate('Working');
       settings.change({ providerNoteSeen: true });

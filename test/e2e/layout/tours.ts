@@ -175,6 +175,11 @@ export const TOURS = {
     await phone.setOffline();
     await look('home-offline', t('common.offline'));
 
+    await page.route('**/v1/entitlement', () => {});
+    await launch({ offline: false });
+    await tap('home.choose');
+    await look('home-waiting', t('common.oneMoment'));
+
     await launch({ plan: 'none', welcomed: false, storageFull: true });
     await look('cannot-start', t('recovery.cannotStart'));
   },
