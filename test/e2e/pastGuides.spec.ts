@@ -63,7 +63,7 @@ test('typed words survive Cancel, the limit, a kill and a full phone', async ({
   await phone.tap('Memo');
   await memoBox(phone).fill(`${longest}!`);
   await sees(phone, 'This memo is too long.');
-  await expect(phone.button('Save')).toBeDisabled();
+  await expect(phone.button('Too long')).toBeDisabled();
 
   await memoBox(phone).fill(longest);
   await phone.tap('Cancel');

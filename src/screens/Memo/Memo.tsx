@@ -63,8 +63,9 @@ export function Memo() {
       pinned={
         <Button
           kind="main"
-          label={t('memo.save')}
-          icon={CheckIcon}
+          // The keyboard can hide the problem under the field.
+          label={t(tooLong ? 'memo.cannotSave' : 'memo.save')}
+          icon={tooLong ? undefined : CheckIcon}
           disabled={tooLong}
           onPress={save}
         />

@@ -7,7 +7,7 @@ export default StyleSheet.create({
     borderColor: colors.quietInk,
     borderRadius: radii.m,
   },
-  tall: { flexGrow: 1, minHeight: 140 },
+  tall: { flexGrow: 1, minHeight: 90 },
   words: { paddingHorizontal: space.m, paddingVertical: 15 },
   unseen: { opacity: 0 },
   input: {
