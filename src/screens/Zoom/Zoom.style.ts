@@ -3,7 +3,13 @@ import layout from '../../styles/layout';
 import { space } from '../../styles/theme';
 
 export default StyleSheet.create({
-  window: { flex: 1, marginTop: space.xs, overflow: 'hidden' },
+  window: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: space.xs,
+    overflow: 'hidden',
+  },
   buttons: {
     ...layout.column,
     ...layout.wrappingRow,

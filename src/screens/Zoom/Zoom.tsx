@@ -13,13 +13,22 @@ import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useOpenGuide } from '../../hooks/useOpenGuide';
 import { usePhone } from '../../hooks/usePhone';
 import { useRoom } from '../../hooks/useRoom';
-import layout from '../../styles/layout';
 import { frameWhole } from '../../utils/framePicture';
+import type { Rect, Size } from '../../utils/geometry';
 import { placeMarks } from '../../utils/placeMarks';
-import { usePinchZoom } from './usePinchZoom';
+import { OPENING_SIZE, usePinchZoom } from './usePinchZoom';
 import styles from './Zoom.style';
 
-const BADGE_RADIUS = 11;
+const BADGE_RADIUS = 22;
+
+function enlarged({ width, height }: Size): Rect {
+  return {
+    x: 0,
+    y: 0,
+    width: width * OPENING_SIZE,
+    height: height * OPENING_SIZE,
+  };
+}
 
 export function Zoom() {
   const { t } = useTranslation();
@@ -28,9 +37,11 @@ export function Zoom() {
   const kind = useRoom().isNarrow ? 'tile' : 'plain';
   const [view, onLayout] = useMeasuredSize();
 
-  const picture = view && frameWhole(guide, view);
+  const picture = view && enlarged(frameWhole(guide, view));
   const steps = guide.steps.slice(stepIndex, stepIndex + 1);
-  const marks = picture ? placeMarks(steps, picture, view, BADGE_RADIUS) : [];
+  const marks = picture
+    ? placeMarks(steps, picture, picture, BADGE_RADIUS)
+    : [];
   const zoom = usePinchZoom(view, picture, marks[0]?.circle);
 
   return (
@@ -46,9 +57,14 @@ export function Zoom() {
           style={styles.window}
         >
           {picture && (
-            <Animated.View style={[layout.fill, zoom.style]}>
+            <Animated.View
+              style={[
+                { width: picture.width, height: picture.height },
+                zoom.style,
+              ]}
+            >
               <Screenshot uri={uri} {...picture} />
-              <Marks view={view} marks={marks} />
+              <Marks view={picture} marks={marks} />
             </Animated.View>
           )}
         </View>

@@ -12,8 +12,10 @@ import {
 } from 'react-native-reanimated';
 import type { Point, Size } from '../../utils/geometry';
 
-const OPENING_SCALE = 2;
-const LARGEST_SCALE = 6;
+/** The picture is laid out this much larger than fits, since a phone scales it as a bitmap. */
+export const OPENING_SIZE = 2;
+const SMALLEST_SCALE = 1 / OPENING_SIZE;
+const LARGEST_SCALE = 3;
 const BUTTON_FACTOR = 1.5;
 const UNMEASURED: Size = { width: 0, height: 0 };
 
@@ -29,7 +31,7 @@ function withinEdges(
   return clamp(offset, -reach, reach);
 }
 
-/** Zooms a picture that sits in the middle of `view`, opening on `focus`. */
+/** Zooms a picture that sits in the middle of `view`, opening on its `focus`. */
 export function usePinchZoom(
   measuredView: Size | null,
   measuredPicture: Size | null,
@@ -37,12 +39,12 @@ export function usePinchZoom(
 ) {
   const view = measuredView ?? UNMEASURED;
   const picture = measuredPicture ?? UNMEASURED;
-  const scale = useSharedValue(OPENING_SCALE);
+  const scale = useSharedValue(1);
   /** The unscaled point under the view's middle, measured from the picture's. */
   const centre = useSharedValue<Point>({ x: 0, y: 0 });
 
-  const focusX = focus ? focus.x - view.width / 2 : 0;
-  const focusY = focus ? focus.y - view.height / 2 : 0;
+  const focusX = focus ? focus.x - picture.width / 2 : 0;
+  const focusY = focus ? focus.y - picture.height / 2 : 0;
   useLayoutEffect(
     () => centre.set({ x: focusX, y: focusY }),
     [centre, focusX, focusY],
@@ -70,7 +72,7 @@ export function usePinchZoom(
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       const before = scale.get();
-      const after = clamp(before * scaleChange, 1, LARGEST_SCALE);
+      const after = clamp(before * scaleChange, SMALLEST_SCALE, LARGEST_SCALE);
       const { x, y } = shown(centre.get(), before);
       // Keeps the point between her fingers where it is.
       const shift = 1 / before - 1 / after;
@@ -94,7 +96,9 @@ export function usePinchZoom(
   });
 
   const zoomBy = (factor: number) =>
-    scale.set(withTiming(clamp(scale.get() * factor, 1, LARGEST_SCALE)));
+    scale.set(
+      withTiming(clamp(scale.get() * factor, SMALLEST_SCALE, LARGEST_SCALE)),
+    );
 
   return {
     gesture: useSimultaneousGestures(pan, pinch),
