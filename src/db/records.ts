@@ -90,6 +90,7 @@ export const bookmarkSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type CachedEntitlement = z.infer<typeof cachedEntitlementSchema>;
+export type PendingBillingPage = z.infer<typeof pendingBillingPageSchema>;
 export type Picture = z.infer<typeof pictureSchema>;
 export type Guide = z.infer<typeof guideSchema>;
 export type Goal = z.infer<typeof goalSchema>;

@@ -1,11 +1,7 @@
-import type {
-  BillingPage,
-  BillingPageRequest,
-  Entitlement,
-  PlanId,
-  PlanOffer,
-} from '../../../contract/billing';
+import type { Entitlement, PlanId, PlanOffer } from '../../../contract/billing';
 import type { Language } from '../../../contract/guide';
+import type { PendingBillingPage } from '../../db/records';
+import type { SingleRecord } from '../../db/recordStorage';
 import type { Api } from '../api';
 import type { Device } from '../device/device';
 
@@ -37,20 +33,11 @@ export interface BillingService {
   recover(): Promise<Entitlement | null>;
 }
 
-export interface PendingBillingPage {
-  request: BillingPageRequest;
-  page: BillingPage;
-}
-
 export interface BillingContext {
   api: Api;
   device: Pick<Device, 'links' | 'onForeground'>;
   language: Language;
-  pendingPage: {
-    read(): Promise<PendingBillingPage | null>;
-    write(page: PendingBillingPage): Promise<void>;
-    remove(): Promise<void>;
-  };
+  pendingPage: SingleRecord<PendingBillingPage>;
 }
 
 export type CreateBilling = (context: BillingContext) => BillingService;

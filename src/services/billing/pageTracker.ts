@@ -2,15 +2,12 @@ import type {
   BillingPageResult,
   BillingPageState,
 } from '../../../contract/billing';
+import type { PendingBillingPage } from '../../db/records';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { sleep } from '../../utils/sleep';
 import { succeeds } from '../../utils/succeeds';
 import { ApiError } from '../apiError';
-import {
-  BillingError,
-  type BillingContext,
-  type PendingBillingPage,
-} from './billingService';
+import { BillingError, type BillingContext } from './billingService';
 
 export interface Patience {
   pollMs: number;

@@ -3,7 +3,7 @@
 /** Runs in the page, so it can use nothing from outside its own body. */
 export function findFaults(app: Element, language: string) {
   const faults: string[] = [];
-  const root = app.querySelector('[role=alertdialog]') ?? app;
+  const root = app.querySelector('[role=alertdialog], [role=status]') ?? app;
   const SLACK = 1.5;
 
   const ancestors = (element: Element): Element[] =>

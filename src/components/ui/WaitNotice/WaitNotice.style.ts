@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import layout from '../../../styles/layout';
-import { colors, space } from '../../../styles/theme';
+import { cardShadow, colors, radii, sizes, space } from '../../../styles/theme';
 
 export default StyleSheet.create({
   layer: {
@@ -8,12 +8,15 @@ export default StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.m,
-    backgroundColor: colors.dialogDim,
   },
-  card: {
-    ...layout.row,
-    maxWidth: '100%',
-    paddingVertical: space.xl,
-    paddingHorizontal: space.l,
+  notice: {
+    alignItems: 'center',
+    gap: space.m,
+    padding: space.xl,
+    borderWidth: sizes.border,
+    borderColor: colors.white,
+    borderRadius: radii.l,
+    backgroundColor: colors.ink,
+    boxShadow: cardShadow,
   },
 });

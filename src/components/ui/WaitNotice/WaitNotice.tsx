@@ -5,7 +5,6 @@ import { useAppStore } from '../../../hooks/useRuntime';
 import layout from '../../../styles/layout';
 import { colors } from '../../../styles/theme';
 import { AppText } from '../AppText/AppText';
-import { Card } from '../Card/Card';
 import styles from './WaitNotice.style';
 
 const NOTICEABLE_MS = 700;
@@ -15,16 +14,12 @@ function Notice() {
   return (
     useElapsed(NOTICEABLE_MS) && (
       <View style={styles.layer}>
-        <Card style={styles.card}>
-          <ActivityIndicator
-            aria-hidden
-            size="large"
-            color={colors.brightViolet}
-          />
-          <AppText preset="heading" style={layout.shrink}>
+        <View role="status" style={styles.notice}>
+          <ActivityIndicator aria-hidden size="large" color={colors.white} />
+          <AppText preset="heading" style={layout.centredText}>
             {t('common.oneMoment')}
           </AppText>
-        </Card>
+        </View>
       </View>
     )
   );
