@@ -4,6 +4,7 @@ const app = {
   testMatch: ['<rootDir>/test/{app,device}/**/*.test.ts?(x)'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@shopify/react-native-skia|@bam.tech|lucide-react-native))',
   ],

@@ -7,7 +7,7 @@ import {
   savedGuides,
   sees,
 } from './support/journeys';
-import { storedGuides } from './support/storedGuides';
+import { storedGuides } from '../support/storedGuides';
 import { expect, test } from './support/test';
 
 const memoBox = phone => phone.app.getByRole('textbox', { name: /memo/ });

@@ -9,7 +9,7 @@ import {
   savedGuides,
   sees,
 } from './support/journeys';
-import { storedGuides } from './support/storedGuides';
+import { storedGuides } from '../support/storedGuides';
 import { expect, test } from './support/test';
 
 test('a phone that stored format 1 opens whole', async ({ phone }) => {

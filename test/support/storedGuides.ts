@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { imageName } from '../../../src/db/pictureRepository';
-import { RECORD_KEYS } from '../../../src/db/recordKeys';
-import type { Goal, Guide } from '../../../src/db/records';
-import { encodeRecord } from '../../../src/db/recordStorage';
+import { imageName } from '../../src/db/pictureRepository';
+import { RECORD_KEYS } from '../../src/db/recordKeys';
+import type { Goal, Guide } from '../../src/db/records';
+import { encodeRecord } from '../../src/db/recordStorage';
 
-function finishedGoal(age: number): { guide: Guide; goal: Goal } {
+export function finishedGoal(age: number): { guide: Guide; goal: Goal } {
   const [id, goalId] = [randomUUID(), randomUUID()];
   const createdAt = new Date(Date.now() - (age + 1) * 3_600_000).toISOString();
   return {

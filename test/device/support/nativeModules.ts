@@ -48,7 +48,7 @@ export function nativeModules(os, root) {
       getCurrentState: resolves({ type: 'wifi', isConnected: true }),
     },
     RNHapticFeedback: { trigger: jest.fn() },
-    RNLocalize: { getLocales: jest.fn() },
+    RNLocalize: { getLocales: jest.fn(() => [{ languageTag: 'en-US' }]) },
     RNGetRandomValues: {
       getRandomBase64: jest.fn(count => randomBytes(count).toString('base64')),
     },
