@@ -72,6 +72,10 @@ async function startParts(options: DevStackOptions, teardown: Teardown) {
   });
   answers.interceptAsks(app);
   app.register(devRoutes, { db, billing, answers, model });
+  // The preview's proxy drops a reply that is complete before its upload is.
+  app.addHook('onSend', async (_request, reply) => {
+    reply.removeHeader('content-length');
+  });
   // Unlike production, Ctrl-C does not wait for an ask that was told to hang.
   app.addHook('preClose', async () => app.server.closeAllConnections());
   teardown.add(() => app.close());
