@@ -1,4 +1,4 @@
-import type { TFunction } from 'i18next';
+import type { i18n, TFunction } from 'i18next';
 import type { Caution } from '../../contract/guide';
 import type { LibraryEntry } from '../db/libraryRepository';
 
@@ -10,10 +10,12 @@ export const spokenCaution = (t: TFunction, caution: Caution | null) =>
 
 /** What is written, and said, at one step of a guide. */
 export function wordsAtStep(
-  t: TFunction,
+  translator: i18n,
   { guide, goal }: LibraryEntry,
   stepIndex: number,
 ) {
+  // In the guide's own language, so that one voice can read all of it.
+  const t = translator.getFixedT(guide.language);
   const step = guide.steps[stepIndex];
   const isFirst = stepIndex === 0;
   const isLast = stepIndex >= guide.steps.length - 1;
@@ -32,5 +34,3 @@ export function wordsAtStep(
     .join('\n');
   return { aboutScreen, instruction, ending, spoken };
 }
-
-export type StepWords = ReturnType<typeof wordsAtStep>;

@@ -39,8 +39,11 @@ function panTo(at: number, picture: number, view: number, clearance: number) {
 export function frameCloseUp(
   image: ImageSize,
   view: Size,
-  focus: Circle,
+  focus?: Circle,
 ): Rect {
+  if (!focus) {
+    return frameWhole(image, view);
+  }
   const longSide = Math.max(image.imageWidth, image.imageHeight);
   const isTablet =
     longSide / Math.min(image.imageWidth, image.imageHeight) <

@@ -54,7 +54,7 @@ test('acceptance 9: Send to family shares one picture with every circle and numb
   for (const line of [
     'book a visit',
     'your name in the box',
-    'your number in the box',
+    '“Phone number”',
     'the wide',
   ]) {
     expect(words).toContain(line);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ZoomIcon } from '../../assets/icons';
 import { AppText } from '../../components/ui/AppText/AppText';
@@ -7,15 +8,15 @@ import { CautionBanner } from '../../components/ui/CautionBanner/CautionBanner';
 import { Note } from '../../components/ui/Note/Note';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { useBackBar } from '../../hooks/useBackBar';
-import { useNarration } from '../../hooks/useNarration';
 import { useOnLeave } from '../../hooks/useOnLeave';
 import { useOpenGuide } from '../../hooks/useOpenGuide';
 import { useRoom } from '../../hooks/useRoom';
 import { useActions } from '../../hooks/useRuntime';
-import { wordsAtStep } from '../../services/narration';
+import type { OpenGuide } from '../../store/guideStore';
 import layout from '../../styles/layout';
 import { FamilyButtons } from './FamilyButtons';
 import { GuidePicture } from './GuidePicture';
+import { ListenButton } from './ListenButton';
 import { PictureTip } from './PictureTip';
 import { SharedPicture } from './SharedPicture';
 import { StepButtons } from './StepButtons';
@@ -25,17 +26,12 @@ import { useSendToFamily } from './useSendToFamily';
 /** A longer goal would push the picture off the screen, so it goes below. */
 const LONGEST_TITLE = 32;
 
-export function Guide() {
-  const { t, i18n } = useTranslation();
+const GuideLayout = memo(({ open }: { open: OpenGuide }) => {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isTall, isWide, isNarrow } = useRoom();
-  const open = useOpenGuide();
   const { guide, goal, stepIndex, readOnly, saved } = open;
   const sending = useSendToFamily(guide);
-
-  // In the guide's own language, so that one voice can read all of it.
-  const words = wordsAtStep(i18n.getFixedT(guide.language), open, stepIndex);
-  useNarration(words.spoken, guide.language, stepIndex);
   useOnLeave(useActions('guide').close);
 
   const goalText = goal?.text ?? '';
@@ -57,7 +53,7 @@ export function Guide() {
       <Screen
         topBar={readOnly ? topBar : { ...topBar, backLabel: t('common.home') }}
         scrollKey={stepIndex}
-        pinned={<StepButtons show={isWide ? 'all' : 'main'} />}
+        pinned={<StepButtons open={open} show={isWide ? 'all' : 'main'} />}
         pinnedIfRoom={
           <>
             {isTall && familyButtons}
@@ -71,8 +67,8 @@ export function Guide() {
         {!saved && <Note isProblem text={t('guide.notSaved')} />}
         <PictureTip />
         <GuidePicture guide={guide} step={guide.steps[stepIndex]} />
-        <StepCard guide={guide} stepIndex={stepIndex} words={words} />
-        {!isWide && <StepButtons show="others" />}
+        <StepCard button={<ListenButton open={open} />} />
+        {!isWide && <StepButtons open={open} show="others" />}
         {isNarrow && (
           <Button
             label={t('guide.zoom')}
@@ -88,4 +84,9 @@ export function Guide() {
       </Screen>
     </>
   );
+});
+
+/** `CloseUp` and `StepCard` follow Next at once, and the rest just after. */
+export function Guide() {
+  return <GuideLayout open={useDeferredValue(useOpenGuide())} />;
 }

@@ -5,20 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import type { Step } from '../../../contract/guide';
 import { PictureMissingIcon, ZoomIcon } from '../../assets/icons';
 import { Button } from '../../components/ui/Button/Button';
-import { Marks } from '../../components/ui/Marks/Marks';
 import { Note } from '../../components/ui/Note/Note';
-import { Screenshot } from '../../components/ui/Screenshot/Screenshot';
 import { Tappable } from '../../components/ui/Tappable/Tappable';
 import type { Guide } from '../../db/records';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { usePhone } from '../../hooks/usePhone';
 import { useRoom } from '../../hooks/useRoom';
-import { frameCloseUp, frameWhole } from '../../utils/framePicture';
-import { placeMarks } from '../../utils/placeMarks';
+import { CloseUp } from './CloseUp';
 import styles from './Guide.style';
 import { Locator } from './Locator';
-
-const BADGE_RADIUS = 19;
 
 export function GuidePicture({ guide, step }: { guide: Guide; step?: Step }) {
   const { t } = useTranslation();
@@ -34,9 +29,6 @@ export function GuidePicture({ guide, step }: { guide: Guide; step?: Step }) {
   }
 
   const zoom = () => navigation.navigate('Zoom');
-  const steps = step ? [step] : [];
-  const picture =
-    view && (step ? frameCloseUp(guide, view, step) : frameWhole(guide, view));
 
   return (
     <View style={styles.pictureRow}>
@@ -54,26 +46,12 @@ export function GuidePicture({ guide, step }: { guide: Guide; step?: Step }) {
           onLayout={onLayout}
           style={StyleSheet.absoluteFill}
         >
-          {picture && (
-            <>
-              <Screenshot uri={uri} {...picture} onError={showMissing} />
-              <Marks
-                dimmed={picture}
-                view={view}
-                marks={placeMarks(steps, picture, view, BADGE_RADIUS)}
-              />
-            </>
-          )}
+          {view && <CloseUp uri={uri} view={view} onError={showMissing} />}
         </View>
       </Tappable>
       {!isNarrow && (
         <View style={styles.side}>
-          <Locator
-            uri={uri}
-            image={guide}
-            step={step}
-            closeUp={picture && { picture, view }}
-          />
+          <Locator uri={uri} image={guide} step={step} closeUp={view} />
           <Button
             kind="tile"
             label={t('guide.zoom')}

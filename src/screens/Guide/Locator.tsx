@@ -5,6 +5,7 @@ import { Screenshot } from '../../components/ui/Screenshot/Screenshot';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import layout from '../../styles/layout';
 import {
+  frameCloseUp,
   frameWhole,
   visiblePart,
   type ImageSize,
@@ -15,19 +16,14 @@ import styles from './Guide.style';
 
 const BADGE_RADIUS = 5;
 
-interface CloseUp {
-  picture: Rect;
-  view: Size;
-}
-
 interface Props {
   uri: string;
   image: ImageSize;
   step?: Step;
-  closeUp: CloseUp | null;
+  closeUp: Size | null;
 }
 
-function windowOn(whole: Rect, { picture, view }: CloseUp) {
+function windowOn(whole: Rect, picture: Rect, view: Size) {
   const scale = whole.width / picture.width;
   const shown = visiblePart(picture, view);
   return {
@@ -47,7 +43,12 @@ export function Locator({ uri, image, step, closeUp }: Props) {
       {whole && step && closeUp && (
         <>
           <Screenshot uri={uri} {...whole} />
-          <View style={[styles.locatorWindow, windowOn(whole, closeUp)]} />
+          <View
+            style={[
+              styles.locatorWindow,
+              windowOn(whole, frameCloseUp(image, closeUp, step), closeUp),
+            ]}
+          />
           <Marks
             view={view}
             marks={placeMarks([step], whole, view, BADGE_RADIUS)}

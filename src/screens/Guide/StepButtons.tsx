@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BackIcon, CheckIcon, ForwardIcon } from '../../assets/icons';
 import { Button } from '../../components/ui/Button/Button';
-import { useOpenGuide } from '../../hooks/useOpenGuide';
 import { usePhone } from '../../hooks/usePhone';
 import { useActions } from '../../hooks/useRuntime';
+import type { OpenGuide } from '../../store/guideStore';
 import layout from '../../styles/layout';
 import styles from './Guide.style';
 
 /** The main way forward from this step, and the other ways to move. */
-function useStepMoves() {
+function useStepMoves({ guide, stepIndex, readOnly }: OpenGuide) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptic } = usePhone().device;
-  const { guide, stepIndex, readOnly } = useOpenGuide();
   const { goToStep, awaitNextScreen, finishGoal } = useActions('guide');
 
   const back = {
@@ -57,8 +56,13 @@ function useStepMoves() {
     : { main: nextScreen, others: [...others, done] };
 }
 
-export function StepButtons({ show }: { show: 'all' | 'main' | 'others' }) {
-  const moves = useStepMoves();
+interface Props {
+  open: OpenGuide;
+  show: 'all' | 'main' | 'others';
+}
+
+export function StepButtons({ open, show }: Props) {
+  const moves = useStepMoves(open);
   const main = show === 'others' ? null : moves.main;
   const others = show === 'main' ? [] : moves.others;
   if (!main && others.length === 0) {

@@ -1,57 +1,28 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Language } from '../../../contract/guide';
-import { SpeakerIcon, StopIcon, SuccessIcon } from '../../assets/icons';
+import { SuccessIcon } from '../../assets/icons';
 import { AppText } from '../../components/ui/AppText/AppText';
-import { Button } from '../../components/ui/Button/Button';
 import { Card } from '../../components/ui/Card/Card';
 import { ACTION_CUES } from '../../components/ui/Marks/actionCues';
 import { Pill } from '../../components/ui/Pill/Pill';
-import type { Guide } from '../../db/records';
+import { useNarration } from '../../hooks/useNarration';
+import { useOpenGuide } from '../../hooks/useOpenGuide';
 import { useRoom } from '../../hooks/useRoom';
-import { useActions, useAppStore } from '../../hooks/useRuntime';
-import type { StepWords } from '../../services/narration';
+import { wordsAtStep } from '../../services/narration';
 import layout from '../../styles/layout';
 import styles from './Guide.style';
 
-function ListenButton({
-  text,
-  language,
-}: {
-  text: string;
-  language: Language;
-}) {
-  const { t } = useTranslation();
-  const kind = useRoom().isNarrow ? 'plain' : 'tile';
-  const speaking = useAppStore('speech', state => state.speaking);
-  const { say, stop } = useActions('speech');
-  return speaking ? (
-    <Button
-      kind={kind}
-      label={t('guide.stop')}
-      icon={StopIcon}
-      onPress={stop}
-    />
-  ) : (
-    <Button
-      kind={kind}
-      label={t('guide.listen')}
-      icon={SpeakerIcon}
-      onPress={() => say(text, language)}
-    />
-  );
-}
-
-interface Props {
-  guide: Guide;
-  stepIndex: number;
-  words: StepWords;
-}
-
-export function StepCard({ guide, stepIndex, words }: Props) {
-  const { t } = useTranslation();
+export function StepCard({ button }: { button: ReactNode }) {
+  const { t, i18n } = useTranslation();
   const { isNarrow } = useRoom();
+  const open = useOpenGuide();
+  const { guide, stepIndex } = open;
   const step = guide.steps[stepIndex];
+
+  const words = wordsAtStep(i18n, open, stepIndex);
+  useNarration(words.spoken, guide.language, stepIndex);
+
   return (
     <Card>
       <View style={isNarrow ? layout.stack : styles.stepRow}>
@@ -68,7 +39,7 @@ export function StepCard({ guide, stepIndex, words }: Props) {
             {words.instruction}
           </AppText>
         </View>
-        <ListenButton text={words.spoken} language={guide.language} />
+        {button}
       </View>
       {step && step.action !== 'tap' && (
         <Pill

@@ -131,7 +131,15 @@ export const TOURS = {
     await look('guide-no-steps-unsaved', t('guide.notSaved'));
   },
 
-  async 'past guides and settings'({ phone, t, launch, tap, pick, look }) {
+  async 'past guides and settings'({
+    phone,
+    page,
+    t,
+    launch,
+    tap,
+    pick,
+    look,
+  }) {
     await launch({ settings: { pictureTipSeen: true }, blurFails: true });
     await tap('pastGuides.title');
     await look('past-empty', t('pastGuides.empty'));

@@ -27,7 +27,9 @@ export function Scroller({
   }
 
   useEffect(() => {
-    scrollView.current?.scrollTo({ y: 0, animated: false });
+    if (lengths.current.scrolled > 0) {
+      scrollView.current?.scrollTo({ y: 0, animated: false });
+    }
   }, [scrollKey]);
 
   return (
