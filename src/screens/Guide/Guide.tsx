@@ -38,6 +38,10 @@ const GuideLayout = memo(({ open }: { open: OpenGuide }) => {
   const goalGoesBelow = goalText.length > (isNarrow ? 0 : LONGEST_TITLE);
   const title = goalText && !goalGoesBelow ? goalText : t('guide.untitled');
   const topBar = useBackBar(isNarrow ? undefined : title);
+  const notes = [
+    { text: t('guide.whyCaution'), detail: guide.caution.text ?? '' },
+    { text: t('guide.goal'), detail: goalGoesBelow ? goalText : '' },
+  ].filter(note => note.detail);
   const familyButtons = <FamilyButtons onSend={sending.start} />;
 
   return (
@@ -53,6 +57,10 @@ const GuideLayout = memo(({ open }: { open: OpenGuide }) => {
       <Screen
         topBar={readOnly ? topBar : { ...topBar, backLabel: t('common.home') }}
         scrollKey={stepIndex}
+        belowTheFold={
+          notes.length > 0 &&
+          notes.map(note => <Note key={note.text} {...note} />)
+        }
         pinned={<StepButtons open={open} show={isWide ? 'all' : 'main'} />}
         pinnedIfRoom={
           <>
@@ -76,10 +84,6 @@ const GuideLayout = memo(({ open }: { open: OpenGuide }) => {
             onPress={() => navigation.navigate('Zoom')}
           />
         )}
-        {guide.caution.flag && guide.caution.text ? (
-          <Note text={t('guide.whyCaution')} detail={guide.caution.text} />
-        ) : null}
-        {goalGoesBelow && <Note text={t('guide.goal')} detail={goalText} />}
         {!isTall && familyButtons}
       </Screen>
     </>

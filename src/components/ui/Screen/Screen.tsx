@@ -21,13 +21,19 @@ export function Screen({
   pinned,
   pinnedIfRoom,
   scrollKey,
+  belowTheFold,
   children,
 }: Props) {
   const { isShort } = useRoom();
   return (
     <Backdrop>
       {topBar && <TopBar {...topBar} />}
-      <Scroller scrollKey={scrollKey}>
+      <Scroller
+        scrollKey={scrollKey}
+        belowTheFold={
+          belowTheFold && <View style={styles.content}>{belowTheFold}</View>
+        }
+      >
         <FadeIn style={styles.content}>
           <DisplacedTitle title={topBar?.title} />
           {children}

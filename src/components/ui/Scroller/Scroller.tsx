@@ -1,6 +1,13 @@
-import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { MoreBelowIcon } from '../../../assets/icons';
+import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import layout from '../../../styles/layout';
 import { colors, space } from '../../../styles/theme';
 import { Icon } from '../Icon/Icon';
@@ -9,15 +16,19 @@ import styles from './Scroller.style';
 export interface ScrollerProps {
   /** The content scrolls back to its top whenever this changes. */
   scrollKey?: string | number;
+  /** Starts after the first screenful, so that it takes no room from it. */
+  belowTheFold?: ReactNode;
 }
 
 /** Shows when there is more below, since a cut can look like the end. */
 export function Scroller({
   scrollKey,
+  belowTheFold,
   children,
 }: PropsWithChildren<ScrollerProps>) {
   const scrollView = useRef<ScrollView>(null);
   const lengths = useRef({ viewport: Infinity, content: 0, scrolled: 0 });
+  const [area, onLayout] = useMeasuredSize();
   const [hasMore, setHasMore] = useState(false);
 
   function measure(changed: Partial<typeof lengths.current>) {
@@ -33,7 +44,7 @@ export function Scroller({
   }, [scrollKey]);
 
   return (
-    <View style={styles.area}>
+    <View style={styles.area} onLayout={onLayout}>
       <ScrollView
         ref={scrollView}
         onLayout={event =>
@@ -49,7 +60,15 @@ export function Scroller({
         alwaysBounceVertical={false}
         indicatorStyle="white"
       >
-        {children}
+        <View
+          style={[
+            layout.grow,
+            belowTheFold ? { minHeight: area?.height } : null,
+          ]}
+        >
+          {children}
+        </View>
+        {belowTheFold}
       </ScrollView>
       {hasMore && (
         <View style={styles.cut}>
