@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -17,18 +17,13 @@ import { createTapGuard } from './src/utils/tapGuard';
 
 export default function App(inputs: RuntimeInputs) {
   const { device } = inputs;
-  const textScale = useSyncExternalStore(
-    device.onTextScaleChange,
-    device.textScale,
-  );
   const phone = useMemo(
     () => ({
       device,
       locale: createLocale(device.preferredLocales()),
-      textScale,
       isDeliberateTap: createTapGuard(),
     }),
-    [device, textScale],
+    [device],
   );
   const { language } = phone.locale;
   const translator = useMemo(() => createTranslator(language), [language]);

@@ -7,6 +7,5 @@ import { createRequiredContext } from './createRequiredContext';
 export const [PhoneContext, usePhone] = createRequiredContext<{
   device: Device;
   locale: Locale;
-  textScale: number;
   isDeliberateTap: TapGuard;
 }>('Phone');

@@ -1,10 +1,12 @@
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { usePhone } from './usePhone';
 
 /** How much room the screen has, counted in the user's own text size. */
 export function useRoom() {
   const { width, height } = useSafeAreaFrame();
-  const { textScale } = usePhone();
+  const textScale =
+    useWindowDimensions().fontScale * usePhone().device.textMultiplier;
   return {
     textScale,
     /** Words need the whole width, so what stood beside them goes above. */

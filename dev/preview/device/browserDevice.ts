@@ -23,9 +23,7 @@ export const createBrowserDevice = ({
 }: Controls): Device => ({
   platform: PHONE_MODELS[phone].platform,
   preferredLocales: () => [LOCALES[language]],
-  textScale: () => textSize / 100,
-  // The panel relaunches the app instead.
-  onTextScaleChange: () => () => {},
+  textMultiplier: textSize / 100,
   storage,
   files,
   photos,

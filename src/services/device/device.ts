@@ -95,9 +95,8 @@ export interface Device {
   platform: PhonePlatform;
   /** The user's languages as BCP 47 tags, most preferred first. */
   preferredLocales(): string[];
-  /** The phone's text size setting, where 1 is normal. */
-  textScale(): number;
-  onTextScaleChange(listener: () => void): Unsubscribe;
+  /** Applied on top of the system's text size, so phones pass 1. */
+  textMultiplier: number;
   storage: KeyValueStorage;
   files: Files;
   photos: Photos;

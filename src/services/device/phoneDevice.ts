@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { onConnectionChange } from './connection';
 import type { Device } from './device';
@@ -19,11 +19,7 @@ export function createPhoneDevice(): Device {
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     preferredLocales: () => getLocales().map(locale => locale.languageTag),
-    textScale: () => Dimensions.get('window').fontScale,
-    onTextScaleChange(listener) {
-      const subscription = Dimensions.addEventListener('change', listener);
-      return () => subscription.remove();
-    },
+    textMultiplier: 1,
     storage: createStorage(),
     files,
     photos: { requestAccess, openAccessSettings, pick: pickPhoto, onSharedIn },

@@ -10,15 +10,14 @@ interface Props extends TextProps {
 }
 
 export function AppText({ preset = 'body', quiet, style, ...props }: Props) {
-  const scaledFont = useTextStyle(preset);
+  const { font, maxFontSizeMultiplier } = useTextStyle(preset);
   const surface = surfaces[useContext(SurfaceContext)];
   const color = quiet ? surface.quiet : surface.text;
   return (
     <Text
       lineBreakStrategyIOS="standard"
-      // Or the phone's text size would apply twice.
-      allowFontScaling={false}
-      style={[scaledFont, { color }, style]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[font, { color }, style]}
       {...props}
     />
   );

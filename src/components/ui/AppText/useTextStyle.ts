@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { Platform } from 'react-native';
 import { usePhone } from '../../../hooks/usePhone';
 import { textPresets } from '../../../styles/theme';
 
@@ -8,22 +9,27 @@ export type TextPreset = keyof typeof textPresets;
 const LARGEST_FONT_SIZE = 42;
 const LINE_HEIGHT = 1.28;
 
+/** Android would scale a set line height out of step with its letters. */
+export const lineHeightOf = (fontSize: number) =>
+  Platform.OS === 'android' ? undefined : Math.round(fontSize * LINE_HEIGHT);
+
 /** Words that are part of a picture keep their size, as a picture does. */
 export const PartOfPictureContext = createContext(false);
 
-/**
- * Follows the phone's text size. It is applied here and not natively, because
- * Android scales line heights out of step with their letters.
- */
 export function useTextStyle(preset: TextPreset) {
   const { fontSize: baseSize, fontWeight } = textPresets[preset];
-  const { textScale } = usePhone();
-  const fontSize = useContext(PartOfPictureContext)
-    ? baseSize
-    : Math.min(baseSize * textScale, LARGEST_FONT_SIZE);
+  const maxFontSizeMultiplier = useContext(PartOfPictureContext)
+    ? 1
+    : LARGEST_FONT_SIZE / baseSize;
+  const fontSize =
+    baseSize *
+    Math.min(usePhone().device.textMultiplier, maxFontSizeMultiplier);
   return {
-    fontSize,
-    fontWeight,
-    lineHeight: Math.round(fontSize * LINE_HEIGHT),
+    maxFontSizeMultiplier,
+    font: {
+      fontSize,
+      fontWeight,
+      lineHeight: lineHeightOf(fontSize),
+    },
   };
 }

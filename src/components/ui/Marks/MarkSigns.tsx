@@ -3,7 +3,7 @@ import { colors } from '../../../styles/theme';
 import { boxAround } from '../../../utils/geometry';
 import type { Mark } from '../../../utils/placeMarks';
 import { AppText } from '../AppText/AppText';
-import { PartOfPictureContext } from '../AppText/useTextStyle';
+import { lineHeightOf, PartOfPictureContext } from '../AppText/useTextStyle';
 import { Icon } from '../Icon/Icon';
 import { ACTION_CUES } from './actionCues';
 import styles from './Marks.style';
@@ -12,7 +12,8 @@ import styles from './Marks.style';
 export function MarkSigns({ mark: { step, badge, cue } }: { mark: Mark }) {
   const unit = badge.radius;
   const outline = { borderWidth: unit * 0.12 };
-  const digit = { fontSize: unit * 1.2, lineHeight: unit * 1.5 };
+  const fontSize = unit * 1.2;
+  const digit = { fontSize, lineHeight: lineHeightOf(fontSize) };
   return (
     <PartOfPictureContext value>
       {step.action !== 'tap' && (

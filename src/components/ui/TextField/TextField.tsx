@@ -14,8 +14,8 @@ interface Props extends Omit<TextInputProps, 'style'> {
 }
 
 export function TextField({ label, problem, fillsHeight, ...props }: Props) {
-  const scaledFont = useTextStyle('body');
   useAnnouncement(problem);
+  const { font, maxFontSizeMultiplier } = useTextStyle('body');
   return (
     <>
       <AppText preset="heading">{label}</AppText>
@@ -30,10 +30,9 @@ export function TextField({ label, problem, fillsHeight, ...props }: Props) {
           multiline
           aria-label={label}
           scrollEnabled={fillsHeight ?? false}
-          // Or the phone's text size would apply twice.
-          allowFontScaling={false}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           placeholderTextColor={colors.quietInk}
-          style={[scaledFont, styles.words, styles.input]}
+          style={[font, styles.words, styles.input]}
           {...props}
         />
       </View>
