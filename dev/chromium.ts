@@ -3,7 +3,7 @@ import which from 'which';
 
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function chromiumPath(): string {
+function chromiumPath(): string {
   const { CHROMIUM_PATH } = process.env;
   const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : COMMANDS)
     .map(command => which.sync(command, { nothrow: true }))

@@ -19,7 +19,7 @@ const START_ADVICE =
   'Start it (on Debian: sudo service postgresql start), or set DATABASE_URL to a running one.';
 
 /** Its message says what to do, so print it without a stack. */
-export class DatabaseSetupError extends Error {
+class DatabaseSetupError extends Error {
   readonly code: string;
 
   constructor({ code = '', message }: Error & { code?: string }) {

@@ -25,7 +25,6 @@ export { default as RetryIcon } from 'lucide-react-native/icons/rotate-ccw';
 export { default as SendIcon } from 'lucide-react-native/icons/send';
 export { default as SettingsIcon } from 'lucide-react-native/icons/sliders-horizontal';
 export { default as SpeakerIcon } from 'lucide-react-native/icons/volume-2';
-export { default as SpeedIcon } from 'lucide-react-native/icons/gauge';
 export { default as StopIcon } from 'lucide-react-native/icons/circle-stop';
 export { default as SuccessIcon } from 'lucide-react-native/icons/circle-check';
 export { default as SunIcon } from 'lucide-react-native/icons/sun';
