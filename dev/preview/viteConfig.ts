@@ -13,7 +13,7 @@ const worklets: Plugin = {
   enforce: 'pre',
   transform: {
     filter: {
-      id: { include: /\.tsx?$/, exclude: /node_modules/ },
+      id: [/^(?!.*node_modules).*\.tsx?$/, /ReanimatedSwipeable\.js$/],
       code: /react-native-(reanimated|gesture-handler)|'worklet'/,
     },
     async handler(source, filename) {
@@ -44,7 +44,9 @@ export const viteConfig = (
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,
   },
-  optimizeDeps: { rolldownOptions: { external, resolve: { extensions } } },
+  optimizeDeps: {
+    rolldownOptions: { external, resolve: { extensions }, plugins: [worklets] },
+  },
   build: {
     emptyOutDir: true,
     chunkSizeWarningLimit: Infinity,

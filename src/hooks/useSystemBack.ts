@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
 import { usePhone } from './usePhone';
 
 const OFF_SCREEN = { x: -1000, y: -1000 };
@@ -9,7 +8,7 @@ const OFF_SCREEN = { x: -1000, y: -1000 };
  * deliberate press goes on to the navigator.
  */
 export function useSystemBack(onBack?: () => void, enabled = true) {
-  const { isDeliberateTap } = usePhone();
+  const { device, isDeliberateTap } = usePhone();
 
   const isHandled = useEffectEvent(() => {
     if (!isDeliberateTap(OFF_SCREEN, Date.now())) {
@@ -21,10 +20,7 @@ export function useSystemBack(onBack?: () => void, enabled = true) {
 
   useEffect(() => {
     if (enabled) {
-      const back = BackHandler.addEventListener('hardwareBackPress', () =>
-        isHandled(),
-      );
-      return () => back.remove();
+      return device.onSystemBack(() => isHandled());
     }
-  }, [enabled]);
+  }, [device, enabled]);
 }

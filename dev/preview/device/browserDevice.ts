@@ -32,8 +32,9 @@ export const createBrowserDevice = ({
   screenReader,
   links,
   shareImage,
-  // A computer has nothing to vibrate.
+  // A computer has no vibration and no Back button.
   haptic: () => {},
+  onSystemBack: () => () => {},
   secureRandomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
   onConnectionChange,
   onForeground,

@@ -110,6 +110,8 @@ export interface Device {
   secureRandomBytes(count: number): Uint8Array;
   /** Reports the present state soon after subscribing, then each change. */
   onConnectionChange(listener: (online: boolean) => void): Unsubscribe;
+  /** Android's Back. The latest listener goes first, and returns true to keep it. */
+  onSystemBack(listener: () => boolean): Unsubscribe;
   /** The user has come back from another app. */
   onForeground(listener: () => void): Unsubscribe;
 }

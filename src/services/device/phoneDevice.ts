@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { onConnectionChange } from './connection';
 import type { Device } from './device';
@@ -39,5 +39,9 @@ export function createPhoneDevice(): Device {
     secureRandomBytes,
     onConnectionChange,
     onForeground,
+    onSystemBack(listener) {
+      const back = BackHandler.addEventListener('hardwareBackPress', listener);
+      return () => back.remove();
+    },
   };
 }
