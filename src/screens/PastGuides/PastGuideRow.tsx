@@ -12,7 +12,7 @@ import { Thumbnail } from '../../components/ui/Thumbnail/Thumbnail';
 import type { LibraryEntry } from '../../db/libraryRepository';
 import { usePhone } from '../../hooks/usePhone';
 import { useRoom } from '../../hooks/useRoom';
-import { useActions } from '../../hooks/useRuntime';
+import { useActions, useRuntime } from '../../hooks/useRuntime';
 import type { PastGuide } from '../../store/pastGuidesStore';
 import { excerpt } from '../../utils/excerpt';
 import styles from './PastGuides.style';
@@ -31,14 +31,18 @@ function GuideLink({
   const navigation = useNavigation();
   const { isNarrow } = useRoom();
   const { open } = useActions('guide');
+  const { dialogs } = useRuntime().stores;
   const { guide, goal } = entry;
   const title = excerpt(goal?.text ?? guide.steps[0]?.text ?? guide.summary);
   const date = usePhone().locale.formatDate(guide.createdAt, 'dateTime');
   const memoExcerpt = excerpt(guide.memo);
 
   function openReadOnly() {
-    open({ ...entry, readOnly: true });
-    navigation.navigate('Guide');
+    // A swipe can end as a press too.
+    if (!dialogs.getState().dialog) {
+      open({ ...entry, readOnly: true });
+      navigation.navigate('Guide');
+    }
   }
 
   return (
