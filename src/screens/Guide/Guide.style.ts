@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import layout from '../../styles/layout';
 import { colors, radii, sizes, space } from '../../styles/theme';
 
 export default StyleSheet.create({
@@ -9,14 +10,19 @@ export default StyleSheet.create({
     borderRadius: radii.m,
     overflow: 'hidden',
   },
-  side: { gap: space.s },
+  side: { gap: space.s, minWidth: sizes.target },
+  stepHeading: {
+    ...layout.wrappingRow,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   locatorWindow: {
     position: 'absolute',
     borderWidth: sizes.border + 1,
     borderColor: colors.brightViolet,
     borderRadius: space.xs,
   },
-  stepRow: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
-  stepWords: { flexGrow: 1, flexShrink: 1, gap: space.xs / 2 },
+  tipRow: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
+  tipWords: { flexGrow: 1, flexShrink: 1 },
   mainButton: { flexGrow: 100 },
 });

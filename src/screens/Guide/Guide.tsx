@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ZoomIcon } from '../../assets/icons';
+import { PencilIcon, ZoomIcon } from '../../assets/icons';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
 import { CautionBanner } from '../../components/ui/CautionBanner/CautionBanner';
@@ -29,7 +29,7 @@ const LONGEST_TITLE = 32;
 const GuideLayout = memo(({ open }: { open: OpenGuide }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isTall, isWide, isNarrow } = useRoom();
+  const { isTall, isShort, isWide, isNarrow } = useRoom();
   const { guide, goal, stepIndex, readOnly, saved } = open;
   const sending = useSendToFamily(guide);
   useOnLeave(useActions('guide').close);
@@ -41,8 +41,28 @@ const GuideLayout = memo(({ open }: { open: OpenGuide }) => {
   const notes = [
     { text: t('guide.whyCaution'), detail: guide.caution.text ?? '' },
     { text: t('guide.goal'), detail: goalGoesBelow ? goalText : '' },
-  ].filter(note => note.detail);
+    { text: t('memo.title'), detail: guide.memo, icon: PencilIcon },
+  ]
+    .filter(note => note.detail)
+    .map(note => <Note key={note.text} {...note} />);
   const familyButtons = <FamilyButtons onSend={sending.start} />;
+  const lesserButtons = (
+    <>
+      {isNarrow && (
+        <Button
+          label={t('guide.zoom')}
+          icon={ZoomIcon}
+          onPress={() => navigation.navigate('Zoom')}
+        />
+      )}
+      {!isTall && familyButtons}
+    </>
+  );
+  const footer = (
+    <AppText preset="small" quiet style={layout.centredText}>
+      {t('guide.footer')}
+    </AppText>
+  );
 
   return (
     <>
@@ -57,34 +77,34 @@ const GuideLayout = memo(({ open }: { open: OpenGuide }) => {
       <Screen
         topBar={readOnly ? topBar : { ...topBar, backLabel: t('common.home') }}
         scrollKey={stepIndex}
-        belowTheFold={
-          notes.length > 0 &&
-          notes.map(note => <Note key={note.text} {...note} />)
-        }
         pinned={<StepButtons open={open} show={isWide ? 'all' : 'main'} />}
         pinnedIfRoom={
-          <>
-            {isTall && familyButtons}
-            <AppText preset="small" quiet style={layout.centredText}>
-              {t('guide.footer')}
-            </AppText>
-          </>
+          !isShort && (
+            <>
+              {isTall && familyButtons}
+              {footer}
+            </>
+          )
+        }
+        belowTheFold={
+          isShort ? (
+            <>
+              {lesserButtons}
+              {footer}
+              {notes}
+            </>
+          ) : (
+            notes.length > 0 && notes
+          )
         }
       >
         <CautionBanner caution={guide.caution} />
         {!saved && <Note isProblem text={t('guide.notSaved')} />}
-        <PictureTip />
+        {!guide.caution.flag && <PictureTip />}
         <GuidePicture guide={guide} step={guide.steps[stepIndex]} />
         <StepCard button={<ListenButton open={open} />} />
         {!isWide && <StepButtons open={open} show="others" />}
-        {isNarrow && (
-          <Button
-            label={t('guide.zoom')}
-            icon={ZoomIcon}
-            onPress={() => navigation.navigate('Zoom')}
-          />
-        )}
-        {!isTall && familyButtons}
+        {!isShort && lesserButtons}
       </Screen>
     </>
   );

@@ -49,17 +49,17 @@ export function GuidePicture({ guide, step }: { guide: Guide; step?: Step }) {
           {view && <CloseUp uri={uri} view={view} onError={showMissing} />}
         </View>
       </Tappable>
-      {!isNarrow && (
-        <View style={styles.side}>
-          <Locator uri={uri} image={guide} step={step} closeUp={view} />
+      <View style={styles.side}>
+        <Locator uri={uri} image={guide} step={step} closeUp={view} />
+        {!isNarrow && (
           <Button
             kind="tile"
             label={t('guide.zoom')}
             icon={ZoomIcon}
             onPress={zoom}
           />
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 }

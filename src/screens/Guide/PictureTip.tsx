@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { CheckIcon } from '../../assets/icons';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
 import { Card } from '../../components/ui/Card/Card';
@@ -6,7 +7,6 @@ import { useOnLeave } from '../../hooks/useOnLeave';
 import { usePhoneKind } from '../../hooks/usePhoneKind';
 import { useRoom } from '../../hooks/useRoom';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
-import { CheckIcon } from '../../assets/icons';
 import styles from './Guide.style';
 
 /** On her first guide only: without it, people tap the picture and wait. */
@@ -28,8 +28,8 @@ export function PictureTip() {
     return null;
   }
   return (
-    <Card style={!isNarrow && styles.stepRow}>
-      <AppText preset="small" style={styles.stepWords}>
+    <Card style={!isNarrow && styles.tipRow}>
+      <AppText preset="small" style={styles.tipWords}>
         <AppText preset="smallLabel">{t('guide.tip.title')}</AppText>{' '}
         {t(`guide.tip.${phoneKind}`)}
       </AppText>

@@ -8,14 +8,11 @@ import { ACTION_CUES } from '../../components/ui/Marks/actionCues';
 import { Pill } from '../../components/ui/Pill/Pill';
 import { useNarration } from '../../hooks/useNarration';
 import { useOpenGuide } from '../../hooks/useOpenGuide';
-import { useRoom } from '../../hooks/useRoom';
 import { wordsAtStep } from '../../services/narration';
-import layout from '../../styles/layout';
 import styles from './Guide.style';
 
 export function StepCard({ button }: { button: ReactNode }) {
   const { t, i18n } = useTranslation();
-  const { isNarrow } = useRoom();
   const open = useOpenGuide();
   const { guide, stepIndex } = open;
   const step = guide.steps[stepIndex];
@@ -25,22 +22,18 @@ export function StepCard({ button }: { button: ReactNode }) {
 
   return (
     <Card>
-      <View style={isNarrow ? layout.stack : styles.stepRow}>
-        <View style={styles.stepWords}>
-          {step && (
-            <AppText preset="smallLabel" quiet>
-              {t('guide.stepOf', {
-                step: stepIndex + 1,
-                total: guide.steps.length,
-              })}
-            </AppText>
-          )}
-          <AppText preset={step ? 'step' : 'heading'}>
-            {words.instruction}
+      <View style={styles.stepHeading}>
+        {step && (
+          <AppText preset="label" quiet>
+            {t('guide.stepOf', {
+              step: stepIndex + 1,
+              total: guide.steps.length,
+            })}
           </AppText>
-        </View>
+        )}
         {button}
       </View>
+      <AppText preset={step ? 'step' : 'heading'}>{words.instruction}</AppText>
       {step && step.action !== 'tap' && (
         <Pill
           icon={ACTION_CUES[step.action]}

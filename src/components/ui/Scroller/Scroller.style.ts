@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import layout from '../../../styles/layout';
 import { colors, radii, sizes } from '../../../styles/theme';
 
 export default StyleSheet.create({
   area: { flexGrow: 1, flexShrink: 1 },
   cut: {
-    ...layout.untouchable,
+    ...StyleSheet.absoluteFill,
+    pointerEvents: 'box-none',
     alignItems: 'center',
     justifyContent: 'flex-end',
     borderBottomWidth: sizes.border,
@@ -13,10 +13,11 @@ export default StyleSheet.create({
   },
   sign: {
     width: 56,
-    height: 15,
+    height: 16,
+    marginBottom: -7,
     alignItems: 'center',
-    borderTopLeftRadius: radii.s,
-    borderTopRightRadius: radii.s,
+    justifyContent: 'center',
+    borderRadius: radii.s,
     backgroundColor: colors.lilac,
   },
 });

@@ -5,7 +5,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { MoreBelowIcon } from '../../../assets/icons';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import layout from '../../../styles/layout';
@@ -35,6 +35,11 @@ export function Scroller({
     lengths.current = { ...lengths.current, ...changed };
     const { viewport, content, scrolled } = lengths.current;
     setHasMore(content - scrolled - viewport > space.s);
+  }
+
+  function scrollOn() {
+    const { viewport, scrolled } = lengths.current;
+    scrollView.current?.scrollTo({ y: scrolled + viewport / 2 });
   }
 
   useEffect(() => {
@@ -72,9 +77,16 @@ export function Scroller({
       </ScrollView>
       {hasMore && (
         <View style={styles.cut}>
-          <View style={styles.sign}>
+          {/* Only a sign, but people tap it. */}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            hitSlop={space.s}
+            onPress={scrollOn}
+            style={styles.sign}
+          >
             <Icon glyph={MoreBelowIcon} color={colors.violet} size={20} />
-          </View>
+          </Pressable>
         </View>
       )}
     </View>
