@@ -167,6 +167,7 @@ export function createAskStore(dependencies: Dependencies) {
       alarms.forEach(clear => clear());
       if (underWay === thisAsk) {
         underWay = null;
+        draft.getState().waitFor(null);
         set({ progress });
       }
     },

@@ -79,7 +79,7 @@ test('a malformed step list keeps its caution, above Retry', async ({
   await expect.poll(phone.spoken).toEqual([`Caution\n${FAKE_ADVICE}`]);
 });
 
-test('a fake warning is remembered through a kill and a Retry that overlooks it', async ({
+test('a fake warning is remembered through a kill and a new try that overlooks it', async ({
   phone,
 }) => {
   await phone.launch();
@@ -87,11 +87,12 @@ test('a fake warning is remembered through a kill and a Retry that overlooks it'
   await send(phone, 'virus-en');
   await relaunchOnceSaved(phone, RECORD_KEYS.draft, {
     caution: { flag: true },
+    waitingFor: null,
   });
   await sees(phone, FAKE_ADVICE);
 
   await modelSays(phone, { steps: [modelStep({ text: 'Tap Remove.' })] });
-  await phone.tap('Retry');
+  await phone.tap('Send');
   await sees(phone, "Couldn't read that screen.");
   await sees(phone, FAKE_ADVICE);
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ClockIcon, LockIcon } from '../../assets/icons';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
+import { CautionBanner } from '../../components/ui/CautionBanner/CautionBanner';
 import { Note } from '../../components/ui/Note/Note';
 import { OfflineNote } from '../../components/ui/OfflineNote/OfflineNote';
 import { PicturePreview } from '../../components/ui/PicturePreview/PicturePreview';
@@ -20,6 +21,7 @@ export function Reminder() {
   const { picture, send, openSavedGuide } = useChosenPicture();
   const choosePicture = useChoosePicture();
   const goal = excerpt(useAppStore('draft', it => it.draft.goalText));
+  const caution = useAppStore('draft', it => it.draft.caution);
   const goalProblem = useGoalProblem();
   const online = useOnline();
   const noteSeen = useAppStore('settings', it => it.settings.providerNoteSeen);
@@ -56,23 +58,25 @@ export function Reminder() {
           </>
         }
       >
+        <CautionBanner caution={caution} />
         <OfflineNote />
         {goalProblem && <Note isProblem text={goalProblem} />}
         {openSavedGuide ? (
           <Note icon={ClockIcon} text={t('reminder.alreadyAsked')} />
         ) : (
-          <Note
-            icon={LockIcon}
-            text={t('reminder.warning')}
-            detail={noteSeen ? undefined : t('reminder.providerNote')}
-          />
+          <Note icon={LockIcon} text={t('reminder.warning')} />
         )}
+        <PicturePreview picture={picture} />
         {goal ? (
           <AppText style={layout.centredText}>
             {t('reminder.goal', { goal })}
           </AppText>
         ) : null}
-        <PicturePreview picture={picture} />
+        {!noteSeen && (
+          <AppText preset="small" quiet style={layout.centredText}>
+            {t('reminder.providerNote')}
+          </AppText>
+        )}
       </Screen>
       <PickerTapShield key={picture?.id} />
     </>
