@@ -37,6 +37,7 @@ button, a {
   border-color: #07505c; background: #fff; color: #07505c;
   font-weight: 700; text-align: center; text-decoration: none; cursor: pointer;
 }
+form .main { position: sticky; bottom: 12px; }
 .main { background: #07505c; color: #fff; }
 button:active, a:active { opacity: 0.8; }
 :focus-visible { outline: 3px solid #12212b; outline-offset: 2px; }

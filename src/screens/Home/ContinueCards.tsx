@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkCard } from '../../components/ui/LinkCard/LinkCard';
 import { Thumbnail } from '../../components/ui/Thumbnail/Thumbnail';
@@ -53,7 +53,8 @@ function ContinueCard({ goal, guide }: OpenGoal) {
   );
 }
 
-export function ContinueCards() {
+/** Only the latest goal stands above `children`, so that they stay within reach. */
+export function ContinueCards({ children }: PropsWithChildren) {
   const openGoals = useAppStore('goals', state => state.openGoals);
   const { refresh } = useActions('goals');
 
@@ -64,5 +65,14 @@ export function ContinueCards() {
     }, [refresh]),
   );
 
-  return openGoals.map(it => <ContinueCard key={it.goal.id} {...it} />);
+  const [latest, ...earlier] = openGoals.map(it => (
+    <ContinueCard key={it.goal.id} {...it} />
+  ));
+  return (
+    <>
+      {latest}
+      {children}
+      {earlier}
+    </>
+  );
 }

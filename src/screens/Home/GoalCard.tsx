@@ -30,7 +30,10 @@ export function GoalCard({ children }: PropsWithChildren) {
         submitBehavior="blurAndSubmit"
       />
       {goalText || continuedGoalId ? (
-        <Button label={t('home.somethingElse')} onPress={() => typeGoal('')} />
+        <Button
+          label={t(continuedGoalId ? 'home.somethingElse' : 'home.clear')}
+          onPress={() => typeGoal('')}
+        />
       ) : (
         <View style={layout.wrappingRow}>
           {Object.values(commonGoals).map(({ label, goal }) => (

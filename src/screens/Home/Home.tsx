@@ -56,17 +56,18 @@ export function Home() {
           />
         )}
       </GoalCard>
-      <ContinueCards />
-      <LinkCard
-        label={t('pastGuides.title')}
-        leading={<IconBubble glyph={ClockIcon} />}
-        onPress={() => navigation.navigate('PastGuides')}
-      />
-      <LinkCard
-        label={t('settings.title')}
-        leading={<IconBubble glyph={SettingsIcon} />}
-        onPress={() => navigation.navigate('Settings')}
-      />
+      <ContinueCards>
+        <LinkCard
+          label={t('pastGuides.title')}
+          leading={<IconBubble glyph={ClockIcon} />}
+          onPress={() => navigation.navigate('PastGuides')}
+        />
+        <LinkCard
+          label={t('settings.title')}
+          leading={<IconBubble glyph={SettingsIcon} />}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </ContinueCards>
       <QuestionsLeft />
     </Screen>
   );

@@ -31,9 +31,9 @@ const MARKS = placeMarks(
     {
       index: 1,
       action: 'tap',
-      x: 0.35,
+      x: 0.365,
       y: (SAMPLE_ROW_HEIGHT * 3.5) / SAMPLE_SIZE.height,
-      radius: 0.165,
+      radius: 0.175,
       arrowFrom: 'right',
     },
   ],
@@ -60,9 +60,7 @@ export function SampleScreen({
             {ROWS.map(({ name, icon }) => (
               <View key={name} style={styles.sampleRow}>
                 <Icon glyph={icon} color={colors.brightViolet} size={22} />
-                <AppText style={styles.sampleLabel}>
-                  {t(`welcome.practice.rows.${name}`)}
-                </AppText>
+                <AppText>{t(`welcome.practice.rows.${name}`)}</AppText>
               </View>
             ))}
           </View>

@@ -13,13 +13,14 @@ export function ScreenshotPage() {
       <AppText role="heading" preset="title">
         {t('welcome.screenshot.title')}
       </AppText>
-      <AppText>{t('welcome.screenshot.body')}</AppText>
+
       <Card style={styles.centred}>
-        <PhoneDrawing kind={phoneKind} />
         <AppText preset="heading">
           {t(`welcome.screenshot.${phoneKind}`)}
         </AppText>
+        <PhoneDrawing kind={phoneKind} />
       </Card>
+      <AppText>{t('welcome.screenshot.body')}</AppText>
     </>
   );
 }

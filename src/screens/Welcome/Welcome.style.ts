@@ -31,7 +31,6 @@ export default StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.tint,
   },
-  sampleLabel: { minWidth: 70, textAlign: 'center' },
   target: { position: 'absolute' },
   praise: { alignItems: 'center', paddingVertical: space.xl * 2 },
 });

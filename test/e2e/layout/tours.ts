@@ -53,7 +53,7 @@ export const TOURS = {
       'home-long-goal',
       t('home.goalTooLong', { length: 301, limit: 300 }),
     );
-    await tap('home.somethingElse');
+    await tap('home.clear');
     await tap('home.choose');
     await phone.leaveSheet();
     await look('home-nothing-chosen', t('home.choose'));
