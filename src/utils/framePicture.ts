@@ -12,11 +12,14 @@ const TABLET_LONG_SIDE = 760;
 const SMALLEST_CIRCLE = 32;
 const OUTLINE = 8;
 
+/** Around a whole picture, for a circle on its edge. */
+export const CIRCLE_MARGIN = 24;
+
 /** The whole picture, as large as fits, in the middle of the view. */
-export function frameWhole(image: ImageSize, view: Size): Rect {
+export function frameWhole(image: ImageSize, view: Size, margin = 0): Rect {
   const scale = Math.min(
-    view.width / image.imageWidth,
-    view.height / image.imageHeight,
+    (view.width - margin * 2) / image.imageWidth,
+    (view.height - margin * 2) / image.imageHeight,
   );
   const width = image.imageWidth * scale;
   const height = image.imageHeight * scale;

@@ -59,7 +59,7 @@ test('acceptance 4: Next twice reaches the last of three steps', async ({
 }) => {
   await phone.launch();
   await getGuide(phone, 'form-en', 'I want to book a visit');
-  await sees(phone, 'Type here');
+  await sees(phone, 'Type in that box');
   await phone.tap('Next');
   await phone.tap('Next');
 

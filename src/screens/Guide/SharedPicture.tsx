@@ -17,7 +17,7 @@ import { Screenshot } from '../../components/ui/Screenshot/Screenshot';
 import type { LibraryEntry } from '../../db/libraryRepository';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import layout from '../../styles/layout';
-import { frameWhole } from '../../utils/framePicture';
+import { CIRCLE_MARGIN, frameWhole } from '../../utils/framePicture';
 import type { Size } from '../../utils/geometry';
 import { placeMarks } from '../../utils/placeMarks';
 import styles, { SCREENSHOT_AREA } from './SharedPicture.style';
@@ -57,8 +57,14 @@ export function SharedPicture({
     }
   }, [isReady]);
 
-  const picture = { ...frameWhole(guide, SCREENSHOT_AREA), y: 0 };
-  const view = { width: SCREENSHOT_AREA.width, height: picture.height };
+  const picture = {
+    ...frameWhole(guide, SCREENSHOT_AREA, CIRCLE_MARGIN),
+    y: CIRCLE_MARGIN,
+  };
+  const view = {
+    width: SCREENSHOT_AREA.width,
+    height: picture.height + CIRCLE_MARGIN * 2,
+  };
 
   return (
     <View aria-hidden style={styles.backstage}>

@@ -13,20 +13,28 @@ import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useOpenGuide } from '../../hooks/useOpenGuide';
 import { usePhone } from '../../hooks/usePhone';
 import { useRoom } from '../../hooks/useRoom';
-import { frameWhole } from '../../utils/framePicture';
-import type { Rect, Size } from '../../utils/geometry';
+import {
+  CIRCLE_MARGIN,
+  frameWhole,
+  type ImageSize,
+} from '../../utils/framePicture';
+import type { Size } from '../../utils/geometry';
 import { placeMarks } from '../../utils/placeMarks';
 import { OPENING_SIZE, usePinchZoom } from './usePinchZoom';
 import styles from './Zoom.style';
 
 const BADGE_RADIUS = 22;
 
-function enlarged({ width, height }: Size): Rect {
+/** The sheet that is zoomed, and the picture's place on it. */
+function layOut(image: ImageSize, view: Size) {
+  const fitted = frameWhole(image, view, CIRCLE_MARGIN);
+  const sheet = {
+    width: (fitted.width + CIRCLE_MARGIN * 2) * OPENING_SIZE,
+    height: (fitted.height + CIRCLE_MARGIN * 2) * OPENING_SIZE,
+  };
   return {
-    x: 0,
-    y: 0,
-    width: width * OPENING_SIZE,
-    height: height * OPENING_SIZE,
+    sheet,
+    picture: frameWhole(image, sheet, CIRCLE_MARGIN * OPENING_SIZE),
   };
 }
 
@@ -37,12 +45,12 @@ export function Zoom() {
   const kind = useRoom().isNarrow ? 'tile' : 'plain';
   const [view, onLayout] = useMeasuredSize();
 
-  const picture = view && enlarged(frameWhole(guide, view));
+  const { sheet, picture } = view
+    ? layOut(guide, view)
+    : { sheet: null, picture: null };
   const steps = guide.steps.slice(stepIndex, stepIndex + 1);
-  const marks = picture
-    ? placeMarks(steps, picture, picture, BADGE_RADIUS)
-    : [];
-  const zoom = usePinchZoom(view, picture, marks[0]?.circle);
+  const marks = picture ? placeMarks(steps, picture, sheet, BADGE_RADIUS) : [];
+  const zoom = usePinchZoom(view, sheet, marks[0]?.circle);
 
   return (
     <Backdrop>
@@ -57,14 +65,9 @@ export function Zoom() {
           style={styles.window}
         >
           {picture && (
-            <Animated.View
-              style={[
-                { width: picture.width, height: picture.height },
-                zoom.style,
-              ]}
-            >
+            <Animated.View style={[sheet, zoom.style]}>
               <Screenshot uri={uri} {...picture} />
-              <Marks view={picture} marks={marks} />
+              <Marks view={sheet} marks={marks} />
             </Animated.View>
           )}
         </View>
