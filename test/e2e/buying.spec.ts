@@ -31,7 +31,7 @@ test('acceptance 2: without a subscription, Choose screenshot opens Plan', async
   await sees(phone, '¥2,400 less than paying monthly.');
   await sees(
     phone,
-    `You pay ¥4,800 on ${dayjs().add(7, 'day').format('D MMMM')}`,
+    `¥4,800 a year from ${dayjs().add(7, 'day').format('D MMMM')}`,
   );
   await expect(phone.sheet('Photos')).toBeHidden();
   await phone.tap('Not now');

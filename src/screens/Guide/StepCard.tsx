@@ -8,11 +8,13 @@ import { ACTION_CUES } from '../../components/ui/Marks/actionCues';
 import { Pill } from '../../components/ui/Pill/Pill';
 import { useNarration } from '../../hooks/useNarration';
 import { useOpenGuide } from '../../hooks/useOpenGuide';
+import { useRoom } from '../../hooks/useRoom';
 import { wordsAtStep } from '../../services/narration';
 import styles from './Guide.style';
 
 export function StepCard({ button }: { button: ReactNode }) {
   const { t, i18n } = useTranslation();
+  const { isNarrow } = useRoom();
   const open = useOpenGuide();
   const { guide, stepIndex } = open;
   const step = guide.steps[stepIndex];
@@ -22,17 +24,17 @@ export function StepCard({ button }: { button: ReactNode }) {
 
   return (
     <Card>
-      <View style={styles.stepHeading}>
-        {step && (
+      {step && (
+        <View style={styles.stepHeading}>
           <AppText preset="label" quiet>
             {t('guide.stepOf', {
               step: stepIndex + 1,
               total: guide.steps.length,
             })}
           </AppText>
-        )}
-        {button}
-      </View>
+          {!isNarrow && button}
+        </View>
+      )}
       <AppText preset={step ? 'step' : 'heading'}>{words.instruction}</AppText>
       {step && step.action !== 'tap' && (
         <Pill
@@ -46,6 +48,7 @@ export function StepCard({ button }: { button: ReactNode }) {
           {words.aboutScreen}
         </AppText>
       )}
+      {(isNarrow || !step) && button}
     </Card>
   );
 }
