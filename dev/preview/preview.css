@@ -1,3 +1,5 @@
+@import '@fontsource-variable/inter';
+
 :root {
   --ink: #1b1233;
   --quiet: #4a4163;
@@ -5,9 +7,8 @@
   --tint: #efe9ff;
   --line: #ddd7ec;
   --system-blue: #0a56c2;
-  --system-font:
-    -apple-system, BlinkMacSystemFont, Inter, 'Segoe UI', Roboto,
-    'Noto Sans CJK JP', sans-serif;
+  /* Bundled, so that words take the same room on every computer. */
+  --system-font: 'Inter Variable', 'Noto Sans CJK JP', sans-serif;
 }
 
 body {
