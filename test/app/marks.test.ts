@@ -36,7 +36,7 @@ const roomAround = ({ x, y, radius = 0 }, area) =>
   ) - radius;
 
 describe.each([
-  ['whole', frameWhole],
+  ['whole', (image, view) => frameWhole(image, view)],
   ['close up', frameCloseUp],
 ])('on any picture, shown %s in any view', (_name, frame) => {
   const always = check =>
