@@ -16,7 +16,7 @@ const JAPANESE =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー]{2}|^\d*\p{sc=Han}$/u;
 const SPACE_BESIDE_JAPANESE = / (?=[\u3000-\u9fff])|(?<=[\u3000-\u9fff]) /g;
 
-async function startWorker(language: 'eng' | 'jpn') {
+export async function startWorker(language: 'eng' | 'jpn') {
   const data = path.dirname(require.resolve(`@tesseract.js-data/${language}`));
   const worker = await createWorker(language, OEM.LSTM_ONLY, {
     langPath: path.join(data, '4.0.0_best_int'),

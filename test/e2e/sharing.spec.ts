@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { createTextReader } from '../../dev/model/textReader';
+import { startWorker } from '../../dev/model/textReader';
 import { sampleById } from '../../dev/samples/catalog';
 import { modelReply } from '../support/modelReply';
 import { getGuide, sees } from './support/journeys';
@@ -11,13 +11,13 @@ import { expect, test } from './support/test';
 const SCREENSHOT = { x: 92.5, y: 92.5, width: 895, height: 1935 };
 
 let reader;
-test.beforeAll(() => {
-  reader = createTextReader();
+test.beforeAll(async () => {
+  reader = await startWorker('eng');
 });
-test.afterAll(() => reader.close());
+test.afterAll(() => reader.terminate());
 
 const wordsIn = async picture =>
-  (await reader.read(picture)).map(label => label.text).join(' ');
+  (await reader.recognize(picture)).data.text.replace(/\s+/g, ' ');
 
 async function share(phone, name) {
   await phone.tap('Send to family');
@@ -58,7 +58,12 @@ test('acceptance 9: Send to family shares one picture with every circle and numb
       .extract({ left: 0, top, width, height: height - top })
       .toBuffer(),
   );
-  for (const part of ['book a visit', 'name', 'Phone', 'Book now']) {
+  for (const part of [
+    'book a visit',
+    'Type your name',
+    'Type your number',
+    'Book now',
+  ]) {
     expect(words).toContain(part);
   }
 });
