@@ -1,5 +1,6 @@
 import { RECORD_KEYS } from '../../../src/db/recordKeys';
 import { encodeRecord } from '../../../src/db/recordStorage';
+import { blankImage } from '../../support/askForm';
 
 /** Each tour calls `look` at every state it reaches. */
 export const TOURS = {
@@ -190,5 +191,46 @@ export const TOURS = {
 
     await launch({ plan: 'none', welcomed: false, storageFull: true });
     await look('cannot-start', t('recovery.cannotStart'));
+  },
+
+  async troubles({ phone, page, t, launch, tap, pick, look }) {
+    async function lookAtMessage(name) {
+      await look(`dialog-${name}`, t(`messages.${name}.title`));
+      await tap('common.ok');
+    }
+
+    await launch({ voice: 'no_voice' });
+    await tap('home.choose');
+    await phone.pickFile(await blankImage(100, 1200).png().toBuffer());
+    await lookAtMessage('pictureTooLong');
+    await pick('delivery');
+    await tap('reminder.send');
+    await look('guide-scam-message', t('caution.advice.other'));
+    await tap('guide.listen');
+    await lookAtMessage('noVoice');
+    await phone.set({ voice: 'no_engine' });
+    await tap('guide.listen');
+    await look('dialog-getVoice', t('questions.getVoice.title'));
+    await tap('questions.getVoice.decline');
+    await tap('guide.done');
+
+    await phone.setStorageFull();
+    await pick('chat');
+    await lookAtMessage('storageFull');
+    await tap('pastGuides.title');
+    await tap('pastGuides.delete');
+    await tap('questions.deleteGuide.confirm');
+    await lookAtMessage('deleteFailed');
+
+    await page.route('**/v1/entitlement', route => route.abort());
+    await launch({ plan: 'none', storageFull: false });
+    await tap('home.choose');
+    await lookAtMessage('planUnknown');
+    await page.unroute('**/v1/entitlement');
+    await page.evaluate(() => {
+      Intl.NumberFormat = undefined;
+    });
+    await tap('home.choose');
+    await look('crashed', t('recovery.crashed'));
   },
 };
